@@ -1,0 +1,56 @@
+import { REVEAL_MESSAGE_COUNT } from '../limits';
+import type { Message } from './message';
+import type { PersonCard } from './profile';
+
+/** The part of a card that lists display without a request to the API. */
+export type Persona = Pick<PersonCard, 'pseudonym' | 'avatar' | 'role'>;
+
+/** `connections/{id}`: one per pair, read by its two members, written by the server. */
+export interface Connection {
+  id: string;
+  /** The sender of the latest request. */
+  userA: string;
+  userB: string;
+  memberIds: string[];
+  /** By user id; null once that member has requested deletion. */
+  personas: Record<string, Persona | null>;
+  state: 'pending' | 'active' | 'declined' | 'blocked' | 'ended';
+  /** The member who declined, left or blocked. The other member cannot send a new request. */
+  closedBy: string | null;
+  matchScore: number;
+  requestNote: string;
+  requestExpiresAt: Date;
+  messageCount: number;
+  /** Text message count by sender id. */
+  sentCounts: Record<string, number>;
+  lastMessage: Message | null;
+  revealRequestedA: boolean;
+  revealRequestedB: boolean;
+  revealedAt: Date | null;
+  createdAt: Date;
+  acceptedAt: Date | null;
+}
+
+export function getConnectionId(firstUserId: string, secondUserId: string): string {
+  return [firstUserId, secondUserId].sort().join('_');
+}
+
+export function getPartnerId(connection: Connection, userId: string): string {
+  return connection.userA === userId ? connection.userB : connection.userA;
+}
+
+export function toPersona({ pseudonym, avatar, role }: Persona): Persona {
+  return { pseudonym, avatar, role };
+}
+
+export function getRevealFlagName(connection: Connection, userId: string) {
+  return connection.userA === userId ? 'revealRequestedA' : 'revealRequestedB';
+}
+
+export function isRevealUnlocked(connection: Connection): boolean {
+  return connection.state === 'active' && connection.messageCount >= REVEAL_MESSAGE_COUNT;
+}
+
+export function isOpenRequest(connection: Connection, now: Date): boolean {
+  return connection.state === 'pending' && connection.requestExpiresAt > now;
+}
