@@ -1,0 +1,78 @@
+import type { Message } from '@carrel/common/entities/message';
+import type { Profile } from '@carrel/common/entities/profile';
+import { convertTimestamps } from '@carrel/common/timestamps';
+import { initializeApp } from 'firebase-admin/app';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { onTaskDispatched } from 'firebase-functions/v2/tasks';
+import type { BackendDependencies } from './context';
+import { createContext, runQueuedJob, runScheduledJobs } from './dispatch';
+import { FEATURES } from './features';
+import { createApi } from './http/api';
+import { countMessage } from './tasks/countMessage';
+import type { QueuedJob } from './tasks/jobs';
+import { memoize } from './utils/memoize';
+
+interface FunctionsOptions {
+  secretNames: string[];
+  /** Called on first use, because secrets are not available while the CLI discovers functions. */
+  createDependencies: () => BackendDependencies;
+}
+
+export function createFunctions({ secretNames, createDependencies }: FunctionsOptions) {
+  initializeApp();
+  const getDependencies = memoize(createDependencies);
+  const getContext = () => createContext(getDependencies(), new Date());
+  const workerOptions = {
+    secrets: secretNames,
+    memory: '512MiB',
+    concurrency: 40,
+    maxInstances: 50,
+    timeoutSeconds: 120,
+  } as const;
+
+  return {
+    api: onRequest(
+      { ...workerOptions, memory: '2GiB', timeoutSeconds: 300, invoker: 'public' },
+      createApi(
+        FEATURES.flatMap((feature) => feature.routes ?? []),
+        getContext,
+      ),
+    ),
+
+    runJob: onTaskDispatched<QueuedJob>(
+      {
+        ...workerOptions,
+        retryConfig: { maxAttempts: 16, minBackoffSeconds: 1, maxBackoffSeconds: 3600 },
+      },
+      (request) => runQueuedJob(getContext(), request.data),
+    ),
+
+    runSchedule: onSchedule(
+      { ...workerOptions, schedule: 'every 5 minutes', timeoutSeconds: 280, maxInstances: 1 },
+      () => runScheduledJobs(getContext()),
+    ),
+
+    onMessageCreated: onDocumentCreated(
+      {
+        ...workerOptions,
+        document: 'connections/{connectionId}/messages/{messageId}',
+        retry: true,
+      },
+      async ({ data }) => {
+        if (data) await countMessage(getContext(), convertTimestamps(data.data()) as Message);
+      },
+    ),
+
+    onProfileWritten: onDocumentWritten(
+      { ...workerOptions, document: 'profiles/{userId}', retry: true },
+      ({ data, params }) =>
+        getContext().emitEvent('profileWritten', {
+          userId: params.userId,
+          before: convertTimestamps(data?.before.data()) as Profile | undefined,
+          after: convertTimestamps(data?.after.data()) as Profile | undefined,
+        }),
+    ),
+  };
+}

@@ -1,0 +1,32 @@
+import { isDeepStrictEqual } from 'node:util';
+import { queryBlocksBy, queryBlocksInvolving } from '../models/blocks';
+import { closeExpiredRequests } from '../models/connectionClosure';
+import { refreshPersonas } from '../models/connections';
+import { deleteQueryResults, readQuery } from '../models/database';
+import { getReadMarkers } from '../models/preferences';
+import { conversationsSource } from '../personalData/conversations';
+import { defineQuerySource } from '../personalData/source';
+import { blockRoutes } from '../routes/blocks';
+import { connectionRoutes } from '../routes/connections';
+import { revealRoutes } from '../routes/reveal';
+import type { Feature } from './feature';
+
+export const chatFeature: Feature = {
+  routes: [...connectionRoutes, ...revealRoutes, ...blockRoutes],
+  receivers: {
+    async profileWritten(_context, { userId, before, after }) {
+      if (before && after && !isDeepStrictEqual(before.avatar, after.avatar))
+        await refreshPersonas(userId);
+    },
+  },
+  scheduledJobs: [closeExpiredRequests],
+  personalData: [
+    conversationsSource,
+    defineQuerySource('readMarkers', getReadMarkers),
+    {
+      name: 'blocks',
+      exportData: (userId) => readQuery(queryBlocksBy(userId)),
+      purgeData: (userId) => deleteQueryResults(queryBlocksInvolving(userId)),
+    },
+  ],
+};

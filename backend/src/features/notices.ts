@@ -1,0 +1,19 @@
+import { getNotices } from '../models/notices';
+import { noticeReceivers } from '../notifications/noticeReceivers';
+import { defineDocumentSource, defineQuerySource } from '../personalData/source';
+import { unsubscribeRoutes } from '../routes/unsubscribe';
+import { getDigestStates, sendDigests } from '../tasks/sendDigests';
+import { sendMailJob } from '../tasks/sendMail';
+import type { Feature } from './feature';
+
+export const noticesFeature: Feature = {
+  routes: unsubscribeRoutes,
+  receivers: noticeReceivers,
+  jobs: [sendMailJob],
+  scheduledJobs: [sendDigests],
+  // Notices that name the person are deleted when their connections close.
+  personalData: [
+    defineQuerySource('notices', (userId) => getNotices().where('userId', '==', userId)),
+    defineDocumentSource('digest', (userId) => getDigestStates().doc(userId)),
+  ],
+};

@@ -1,0 +1,49 @@
+import { ApiError, type Endpoint, type RateLimit } from '@carrel/common/api/endpoint';
+import type { Profile } from '@carrel/common/entities/profile';
+import type { Request } from 'express';
+import { getAuth, type DecodedIdToken } from 'firebase-admin/auth';
+import type { BackendContext } from '../context';
+import { findProfile } from '../models/profiles';
+import { enforceRateLimit } from '../models/rateLimits';
+import { findUser, type AuthUser } from '../models/users';
+
+const DEFAULT_RATE_LIMIT: RateLimit = { maxCount: 120, windowSeconds: 60 };
+
+export interface CallerByAccess {
+  public: null;
+  signedIn: AuthUser;
+  member: Profile;
+  moderator: Profile;
+}
+
+async function verifyToken(request: Request): Promise<DecodedIdToken> {
+  const token = request.get('authorization')?.replace(/^Bearer /, '') ?? '';
+  try {
+    return await getAuth().verifyIdToken(token);
+  } catch {
+    throw new ApiError('unauthenticated');
+  }
+}
+
+export async function authorizeRequest(
+  context: BackendContext,
+  { path, access, rateLimit = DEFAULT_RATE_LIMIT }: Endpoint,
+  request: Request,
+): Promise<CallerByAccess[keyof CallerByAccess]> {
+  if (access === 'public') {
+    await enforceRateLimit(context, `${path}:${request.ip}`, rateLimit);
+    return null;
+  }
+  const token = await verifyToken(request);
+  // A token outlives a ban or a withdrawn claim by up to an hour, so the documents decide.
+  const [profile, user] = await Promise.all([
+    access === 'signedIn' ? undefined : findProfile(token.uid),
+    access === 'moderator' ? findUser(token.uid) : undefined,
+    enforceRateLimit(context, `${path}:${token.uid}`, rateLimit),
+  ]);
+  if (access === 'signedIn') return { userId: token.uid, email: token.email ?? null };
+  if (profile?.status !== 'active') throw new ApiError('forbidden');
+  const isModerator = token.moderator === true && user?.role === 'moderator';
+  if (access === 'moderator' && !isModerator) throw new ApiError('forbidden');
+  return profile;
+}

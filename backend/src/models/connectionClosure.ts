@@ -1,0 +1,86 @@
+import { ApiError } from '@carrel/common/api/endpoint';
+import { getPartnerId, type Connection } from '@carrel/common/entities/connection';
+import { isAdult } from '@carrel/common/rules/age';
+import type { BackendContext } from '../context';
+import {
+  findConnection,
+  getConnections,
+  getOwnConnection,
+  queryConnectionsOf,
+  writeConnection,
+} from './connections';
+import { readQuery, runTransaction } from './database';
+import { findProfile } from './profiles';
+
+const EXPIRY_BATCH_SIZE = 200;
+
+type Closure = Pick<Connection, 'state'> & Partial<Pick<Connection, 'closedBy' | 'personas'>>;
+
+export function applyClosure(connection: Connection, closure: Closure): Connection {
+  return { ...connection, ...closure, revealRequestedA: false, revealRequestedB: false };
+}
+
+/** `getClosure` runs inside the transaction; it returns null to leave the connection unchanged. */
+export async function closeConnection(
+  context: BackendContext,
+  connectionId: string,
+  getClosure: (connection: Connection) => Closure | null,
+): Promise<void> {
+  const connection = await runTransaction(async (transaction) => {
+    const before = await findConnection(connectionId, transaction);
+    const closure = before && getClosure(before);
+    if (!closure) return null;
+    const after = applyClosure(before, closure);
+    writeConnection(transaction, before, after);
+    return after;
+  });
+  if (connection) await context.emitEvent('connectionClosed', { connection });
+}
+
+export async function dismissRequest(
+  context: BackendContext,
+  userId: string,
+  connectionId: string,
+) {
+  await getOwnConnection(userId, connectionId);
+  await closeConnection(context, connectionId, ({ state, userB }) => {
+    if (state !== 'pending') throw new ApiError('request_closed');
+    return userB === userId ? { state: 'declined', closedBy: userId } : { state: 'ended' };
+  });
+}
+
+export async function leaveConnection(
+  context: BackendContext,
+  userId: string,
+  connectionId: string,
+) {
+  await getOwnConnection(userId, connectionId);
+  await closeConnection(context, connectionId, ({ state }) =>
+    state === 'active' ? { state: 'ended', closedBy: userId } : null,
+  );
+}
+
+export async function closeRequestsWithMinors(context: BackendContext, userId: string) {
+  const requests = await readQuery(queryConnectionsOf(userId).where('state', '==', 'pending'));
+  for (const request of requests) {
+    const partner = await findProfile(getPartnerId(request, userId));
+    if (partner && isAdult(partner, context.now)) continue;
+    await closeConnection(context, request.id, ({ state }) =>
+      state === 'pending' ? { state: 'ended' } : null,
+    );
+  }
+}
+
+export async function closeExpiredRequests(context: BackendContext): Promise<void> {
+  const requests = await readQuery(
+    getConnections()
+      .where('state', '==', 'pending')
+      .where('requestExpiresAt', '<=', context.now)
+      .limit(EXPIRY_BATCH_SIZE),
+  );
+  for (const { id } of requests) {
+    await closeConnection(context, id, ({ state, requestExpiresAt }) =>
+      state === 'pending' && requestExpiresAt <= context.now ? { state: 'ended' } : null,
+    );
+  }
+}

@@ -1,0 +1,14 @@
+import { getAuth } from 'firebase-admin/auth';
+import type { BackendContext } from '../context';
+import { suspendAccount } from './suspension';
+import { findUser } from './users';
+
+export async function requestDeletion(context: BackendContext, userId: string): Promise<void> {
+  const user = await findUser(userId);
+  // Before onboarding, the Auth record is all that exists.
+  if (!user) return getAuth().deleteUser(userId);
+  const deletionRequestedAt = user.deletionRequestedAt ?? context.now;
+  await suspendAccount(context, userId, { status: 'deleting', deletionRequestedAt });
+  await getAuth().updateUser(userId, { disabled: true });
+  await getAuth().revokeRefreshTokens(userId);
+}

@@ -1,0 +1,34 @@
+import { ApiError, type RateLimit } from '@carrel/common/api/endpoint';
+import { SECOND_MS } from '@carrel/common/duration';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { BackendContext } from '../context';
+import { createKeyedHash } from '../utils/keyedHash';
+import { getCollection, readDocument } from './database';
+
+interface RateCounter {
+  count: number;
+  expiresAt: Date;
+}
+
+/**
+ * Counts one use of `key` in the current fixed window and returns whether it is within the limit.
+ * Incrementing before reading never admits too many, across instances, without a transaction.
+ */
+export async function consumeRateLimit(
+  { settings, now }: BackendContext,
+  key: string,
+  { maxCount, windowSeconds }: RateLimit,
+): Promise<boolean> {
+  const windowMs = windowSeconds * SECOND_MS;
+  const windowIndex = Math.floor(now.getTime() / windowMs);
+  const counterId = createKeyedHash(settings, 'rateLimit', `${key}:${windowIndex}`);
+  const reference = getCollection<RateCounter>('rateLimits').doc(counterId);
+  const expiresAt = new Date((windowIndex + 1) * windowMs);
+  await reference.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
+  const counter = await readDocument(reference);
+  return (counter?.count ?? 0) <= maxCount;
+}
+
+export async function enforceRateLimit(context: BackendContext, key: string, limit: RateLimit) {
+  if (!(await consumeRateLimit(context, key, limit))) throw new ApiError('rate_limited');
+}

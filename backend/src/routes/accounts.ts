@@ -1,0 +1,46 @@
+import {
+  checkEligibilityEndpoint,
+  confirmAdulthoodEndpoint,
+  createAccountEndpoint,
+  passwordResetEndpoint,
+  publicSettingsEndpoint,
+  requestDeletionEndpoint,
+  suggestPseudonymsEndpoint,
+} from '@carrel/common/api/accounts';
+import type { RateLimit } from '@carrel/common/api/endpoint';
+import { defineRoute } from '../http/route';
+import { checkEligibility, confirmAdulthood, createAccount } from '../models/accounts';
+import { requestDeletion } from '../models/deletion';
+import { generatePseudonym } from '../models/pseudonyms';
+import { enforceRateLimit } from '../models/rateLimits';
+import { enqueueJob } from '../tasks/jobs';
+import { sendPasswordResetJob } from '../tasks/sendPasswordReset';
+
+const RESET_LIMIT_PER_ADDRESS: RateLimit = { maxCount: 5, windowSeconds: 3600 };
+const PSEUDONYM_SUGGESTION_COUNT = 100;
+
+export const accountRoutes = [
+  defineRoute(publicSettingsEndpoint, ({ context: { settings } }) => ({
+    minimumAge: settings.MINIMUM_AGE,
+    contactEmail: settings.CONTACT_EMAIL,
+  })),
+  defineRoute(passwordResetEndpoint, async ({ context, input }) => {
+    await enforceRateLimit(context, `passwordReset:${input.email}`, RESET_LIMIT_PER_ADDRESS);
+    await enqueueJob(context, sendPasswordResetJob, input);
+  }),
+  defineRoute(checkEligibilityEndpoint, ({ context, caller, input }) =>
+    checkEligibility(context, caller, input),
+  ),
+  defineRoute(suggestPseudonymsEndpoint, () => ({
+    pseudonyms: Array.from({ length: PSEUDONYM_SUGGESTION_COUNT }, generatePseudonym),
+  })),
+  defineRoute(createAccountEndpoint, ({ context, caller, input }) =>
+    createAccount(context, caller, input),
+  ),
+  defineRoute(confirmAdulthoodEndpoint, ({ context, caller }) =>
+    confirmAdulthood(context, caller.userId),
+  ),
+  defineRoute(requestDeletionEndpoint, ({ context, caller }) =>
+    requestDeletion(context, caller.userId),
+  ),
+];
