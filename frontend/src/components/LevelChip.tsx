@@ -1,0 +1,3 @@
+export function LevelChip() {
+  return null;
+}

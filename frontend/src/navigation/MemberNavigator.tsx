@@ -1,0 +1,66 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { createURL } from 'expo-linking';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { ConnectionsProvider } from '../contexts/ConnectionsContext';
+import { InboxProvider } from '../contexts/InboxContext';
+import { OutboxProvider } from '../contexts/OutboxContext';
+import { useSession } from '../contexts/SessionContext';
+import { CallHost } from '../screens/call/CallHost';
+import { LocationHost } from '../screens/map/LocationHost';
+import { CelebrationHost } from '../screens/progress/CelebrationHost';
+import { MainTabs, TAB_PATHS } from './MainTabs';
+import { STACK_SCREENS } from './stackScreens';
+import { STACK_OPTIONS, ThemedNavigation } from './ThemedNavigation';
+
+const Stack = createStackNavigator();
+
+const SCREEN_ENTRIES = Object.entries(STACK_SCREENS);
+
+const LINKING = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: TAB_PATHS },
+      ...Object.fromEntries(SCREEN_ENTRIES.map(([name, { path }]) => [name, path])),
+    },
+  },
+} as LinkingOptions<ParamListBase>;
+
+function wrapInErrorBoundary({ children }: { children: ReactElement }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
+export function MemberNavigator() {
+  const { userId } = useSession();
+  const { pushChannel } = useAdapters();
+  useEffect(() => {
+    // The inbox and mail still work when registration fails.
+    pushChannel?.register(userId).catch(() => undefined);
+  }, [pushChannel, userId]);
+
+  return (
+    <ConnectionsProvider>
+      <InboxProvider>
+        <OutboxProvider>
+          <ThemedNavigation linking={LINKING}>
+            <LocationHost>
+              <CallHost>
+                <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={wrapInErrorBoundary}>
+                  <Stack.Screen name="Tabs" component={MainTabs} />
+                  {SCREEN_ENTRIES.map(([name, { component }]) => (
+                    <Stack.Screen key={name} name={name} component={component} />
+                  ))}
+                </Stack.Navigator>
+                <CelebrationHost />
+              </CallHost>
+            </LocationHost>
+          </ThemedNavigation>
+        </OutboxProvider>
+      </InboxProvider>
+    </ConnectionsProvider>
+  );
+}

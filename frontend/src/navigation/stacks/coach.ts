@@ -1,0 +1,5 @@
+import type { StackDefinition } from '../routes';
+
+export type CoachRoutes = Record<never, never>;
+
+export const coachStack: StackDefinition<CoachRoutes> = {};

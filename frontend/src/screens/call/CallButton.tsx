@@ -1,0 +1,3 @@
+import type { Connection } from '@carrel/common/entities/connection';
+
+export const CallButton: (props: { connection: Connection }) => null = () => null;

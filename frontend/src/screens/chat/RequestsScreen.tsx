@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+import { Section } from '../../components/Section';
+import { StackScreen } from '../../components/StackScreen';
+import { RequestCard } from './RequestCard';
+import { useConversations } from './useConversations';
+
+export function RequestsScreen() {
+  const { t } = useTranslation();
+  const { conversations, receivedRequests, sentRequests } = useConversations();
+  const isEmpty = receivedRequests.length + sentRequests.length === 0;
+  return (
+    <StackScreen title={t('requests.title')}>
+      {!conversations && <LoadingState />}
+      {conversations && isEmpty && (
+        <EmptyState icon="checkmark-done-outline" title={t('common.allDone')} />
+      )}
+      {receivedRequests.map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      {sentRequests.length > 0 && (
+        <Section caption={t('common.waiting')}>
+          {sentRequests.map((request) => (
+            <RequestCard key={request.id} request={request} />
+          ))}
+        </Section>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function MapVisibilityRow() {
+  return null;
+}

@@ -1,0 +1,86 @@
+import {
+  listMatchesEndpoint,
+  MATCH_FILTERS,
+  type Match,
+  type MatchFilter,
+} from '@carrel/common/api/matches';
+import { MAX_MATCH_COUNT } from '@carrel/common/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { useConnections } from '../../contexts/ConnectionsContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEndpointQuery } from '../../hooks/useEndpoint';
+import { SPACING } from '../../utils/theme';
+import { MatchCard } from './MatchCard';
+
+export function MatchList() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<MatchFilter>('everyone');
+  const [skippedIds, setSkippedIds] = useState<string[]>([]);
+  const connectedIds = useConnections()?.flatMap((connection) => connection.memberIds) ?? [];
+  const query = useEndpointQuery(listMatchesEndpoint, { filter });
+
+  // Handled cards are hidden locally, because a new list costs over a hundred reads.
+  const hiddenIds = new Set([...skippedIds, ...connectedIds]);
+
+  function renderMatches({ matches }: { matches: Match[] }) {
+    const visibleMatches = matches.filter(({ card }) => !hiddenIds.has(card.userId));
+    return (
+      <>
+        {visibleMatches.map((match) => (
+          <MatchCard
+            key={match.card.userId}
+            match={match}
+            onSkipped={() => setSkippedIds((ids) => [...ids, match.card.userId])}
+          />
+        ))}
+        {visibleMatches.length === 0 && matches.length < MAX_MATCH_COUNT && (
+          <EmptyState icon="telescope-outline" title={t('matches.empty')}>
+            <ActionButton
+              label={t('matches.editGoals')}
+              onPress={() => navigation.navigate('Goals')}
+            />
+          </EmptyState>
+        )}
+        <ActionButton
+          variant="link"
+          icon="refresh"
+          label={t('matches.findMore')}
+          isBusy={query.isRefetching}
+          onPress={query.refetch}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ChipGroup
+        isScrollable
+        label={t('roles.filter')}
+        options={MATCH_FILTERS}
+        value={filter}
+        getLabel={(option) => t(`roleFilters.${option}`)}
+        onChange={setFilter}
+      />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl refreshing={query.isRefetching} onRefresh={() => void query.refetch()} />
+        }
+      >
+        <QueryView query={query}>{renderMatches}</QueryView>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12, padding: SPACING.md, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+export function OfficeHoursRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VerificationRow() {
+  return null;
+}

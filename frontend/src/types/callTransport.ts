@@ -1,0 +1,3 @@
+export interface CallTransport {
+  leave(): Promise<void>;
+}
