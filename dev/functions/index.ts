@@ -1,0 +1,35 @@
+import { createModelClient } from '@carrel/backend/ai/modelClient';
+import { createFunctions } from '@carrel/backend/app';
+import type { BackendDependencies } from '@carrel/backend/context';
+import { createContext, runScheduledJobs } from '@carrel/backend/dispatch';
+import { createSmtpMailer } from '@carrel/backend/notifications/mailer';
+import { backendSettingsSchema, modelSettingsSchema } from '@carrel/backend/settings';
+import { parseSettings } from '@carrel/common/settings';
+import { onRequest } from 'firebase-functions/v2/https';
+import { MemoryPushChannel } from '../MemoryPushChannel';
+import { standInModel } from '../model/standInModel';
+import { timerJobQueue } from './timerJobQueue';
+
+function createDependencies(): BackendDependencies {
+  const settings = parseSettings(backendSettingsSchema, process.env);
+  return {
+    settings,
+    model: process.env.MODEL_URL
+      ? createModelClient(parseSettings(modelSettingsSchema, process.env))
+      : standInModel,
+    mailer: createSmtpMailer(settings),
+    jobQueue: timerJobQueue,
+    pushChannel: new MemoryPushChannel(),
+  };
+}
+
+export const { api, runJob, onMessageCreated, onProfileWritten } = createFunctions({
+  secretNames: [],
+  createDependencies,
+});
+
+/** The emulator never fires scheduled functions, so the runner calls this one over HTTP. */
+export const runSchedule = onRequest(async (_request, response) => {
+  await runScheduledJobs(createContext(createDependencies(), new Date()));
+  response.status(204).end();
+});
