@@ -1,0 +1,49 @@
+import { DEV_FUNCTIONS_ENTRY } from '../dev/runner/emulators';
+import { runCommand } from '../dev/runner/shutdown';
+import { runTool, serveWebBuild, startTestStack } from './support/stack';
+
+async function runEmulatorSuite(name: string, filters: string[]) {
+  const { emulators } = await startTestStack();
+  const hasPassed = await runTool('vitest', ['run', '--project', name, ...filters]);
+  await emulators.stop();
+  return hasPassed;
+}
+
+async function runBrowserSuite(filters: string[]) {
+  if (
+    !(await runTool('expo', ['export', '--platform', 'web'], { directory: 'dev', isQuiet: true }))
+  )
+    return false;
+  const { addresses, emulators } = await startTestStack({ functionsEntry: DEV_FUNCTIONS_ENTRY });
+  serveWebBuild('dev/dist', addresses);
+  const hasPassed = await runTool('playwright', ['test', ...filters]);
+  await emulators.stop();
+  return hasPassed;
+}
+
+const SUITES: Record<string, (filters: string[]) => Promise<boolean>> = {
+  unit: (filters) => runTool('vitest', ['run', '--project', 'unit', ...filters]),
+  rules: (filters) => runEmulatorSuite('rules', filters),
+  api: (filters) => runEmulatorSuite('api', filters),
+  native: (filters) => runTool('jest', filters),
+  e2e: runBrowserSuite,
+};
+
+/** Usage: `npm test -- [suite [arguments for its runner]]`. */
+async function runSuites() {
+  const [selectedSuite, ...filters] = process.argv.slice(2);
+  if (selectedSuite && !(selectedSuite in SUITES)) {
+    throw new Error(
+      `Unknown suite "${selectedSuite}". Expected one of: ${Object.keys(SUITES).join(', ')}.`,
+    );
+  }
+  const failedSuites = [];
+  for (const name of selectedSuite ? [selectedSuite] : Object.keys(SUITES)) {
+    console.log(`\nRunning suite "${name}"`);
+    if (!(await SUITES[name](filters))) failedSuites.push(name);
+  }
+  if (failedSuites.length > 0) throw new Error(`Failed suites: ${failedSuites.join(', ')}.`);
+  return 0;
+}
+
+runCommand(runSuites, 1);
