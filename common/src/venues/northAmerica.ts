@@ -1,0 +1,125 @@
+import type { City } from './city';
+
+export const NORTH_AMERICAN_CITIES: City[] = [
+  {
+    name: 'Austin',
+    countryCode: 'US',
+    timeZone: 'America/Chicago',
+    venues: [
+      ['library', 'Austin Central Library', 30.266, -97.752],
+      ['museum', 'Blanton Museum of Art', 30.281, -97.737],
+      ['museum', 'Bullock Texas State History Museum', 30.28, -97.739],
+      ['museum', 'Harry Ransom Center', 30.284, -97.741],
+      ['square', 'Republic Square', 30.268, -97.747],
+    ],
+  },
+  {
+    name: 'Boston',
+    countryCode: 'US',
+    timeZone: 'America/New_York',
+    venues: [
+      ['library', 'Boston Public Library', 42.349, -71.078],
+      ['library', 'Cambridge Public Library', 42.374, -71.111],
+      ['museum', 'MIT Museum', 42.362, -71.086],
+      ['museum', 'Museum of Fine Arts', 42.339, -71.094],
+      ['square', 'Harvard Square', 42.373, -71.119],
+      ['station', 'South Station', 42.352, -71.055],
+    ],
+  },
+  {
+    name: 'Chicago',
+    countryCode: 'US',
+    timeZone: 'America/Chicago',
+    venues: [
+      ['library', 'Harold Washington Library', 41.876, -87.628],
+      ['museum', 'Art Institute of Chicago', 41.88, -87.624],
+      ['museum', 'Museum of Science and Industry', 41.791, -87.583],
+      ['square', 'Daley Plaza', 41.884, -87.63],
+      ['station', 'Chicago Union Station', 41.879, -87.64],
+    ],
+  },
+  {
+    name: 'Los Angeles',
+    countryCode: 'US',
+    timeZone: 'America/Los_Angeles',
+    venues: [
+      ['library', 'Los Angeles Central Library', 34.05, -118.255],
+      ['museum', 'Hammer Museum', 34.059, -118.444],
+      ['museum', 'California Science Center', 34.016, -118.286],
+      ['museum', 'LACMA', 34.064, -118.359],
+      ['station', 'Los Angeles Union Station', 34.056, -118.236],
+    ],
+  },
+  {
+    name: 'Mexico City',
+    countryCode: 'MX',
+    timeZone: 'America/Mexico_City',
+    venues: [
+      ['library', 'Biblioteca Vasconcelos', 19.447, -99.151],
+      ['library', 'Biblioteca Central de la UNAM', 19.333, -99.187],
+      ['museum', 'Museo Nacional de Antropología', 19.426, -99.186],
+      ['museum', 'Palacio de Bellas Artes', 19.435, -99.141],
+      ['square', 'Zócalo', 19.433, -99.133],
+    ],
+  },
+  {
+    name: 'Montréal',
+    countryCode: 'CA',
+    timeZone: 'America/Toronto',
+    venues: [
+      ['library', 'Grande Bibliothèque', 45.515, -73.562],
+      ['museum', 'Musée des beaux-arts', 45.499, -73.579],
+      ['museum', 'Musée McCord Stewart', 45.504, -73.574],
+      ['square', 'Place des Festivals', 45.508, -73.568],
+      ['station', 'Gare Centrale', 45.5, -73.567],
+    ],
+  },
+  {
+    name: 'New York City',
+    countryCode: 'US',
+    timeZone: 'America/New_York',
+    venues: [
+      ['library', 'New York Public Library', 40.753, -73.982],
+      ['library', 'Brooklyn Central Library', 40.672, -73.968],
+      ['museum', 'Metropolitan Museum of Art', 40.779, -73.963],
+      ['square', 'Washington Square', 40.731, -73.997],
+      ['station', 'Grand Central Terminal', 40.753, -73.977],
+    ],
+  },
+  {
+    name: 'San Francisco',
+    countryCode: 'US',
+    timeZone: 'America/Los_Angeles',
+    venues: [
+      ['library', 'San Francisco Main Library', 37.779, -122.416],
+      ['museum', 'SFMOMA', 37.786, -122.401],
+      ['museum', 'de Young Museum', 37.771, -122.469],
+      ['square', 'Union Square', 37.788, -122.408],
+      ['museum', 'Exploratorium', 37.801, -122.398],
+    ],
+  },
+  {
+    name: 'Toronto',
+    countryCode: 'CA',
+    timeZone: 'America/Toronto',
+    venues: [
+      ['library', 'Toronto Reference Library', 43.672, -79.387],
+      ['museum', 'Royal Ontario Museum', 43.668, -79.395],
+      ['museum', 'Art Gallery of Ontario', 43.654, -79.393],
+      ['square', 'Nathan Phillips Square', 43.653, -79.383],
+      ['station', 'Toronto Union Station', 43.645, -79.381],
+    ],
+  },
+  {
+    name: 'Vancouver',
+    countryCode: 'CA',
+    timeZone: 'America/Vancouver',
+    venues: [
+      ['library', 'Vancouver Central Library', 49.28, -123.116],
+      ['library', 'Irving K. Barber Learning Centre', 49.268, -123.253],
+      ['museum', 'Vancouver Art Gallery', 49.283, -123.12],
+      ['museum', 'Science World', 49.273, -123.104],
+      ['station', 'Waterfront Station', 49.286, -123.112],
+    ],
+  },
+];
