@@ -1,0 +1,32 @@
+import type { Position } from '@carrel/common/rules/grid';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+export type LocationPermission = 'undetermined' | 'granted' | 'denied';
+
+const POSITION_OPTIONS = {
+  // About 100 m, which is enough for a 500 m cell and spares the battery.
+  accuracy: Accuracy.Balanced,
+  // Positions are also read on a timer, which must never open Android's location dialog.
+  mayShowUserSettingsDialog: false,
+  // Passed on to a browser, which would otherwise reuse its first position and never time out.
+  maximumAge: 10_000,
+  timeout: 20_000,
+};
+
+export async function getLocationPermission(): Promise<LocationPermission> {
+  return (await getForegroundPermissionsAsync()).status;
+}
+
+export async function requestLocationPermission(): Promise<LocationPermission> {
+  return (await requestForegroundPermissionsAsync()).status;
+}
+
+export async function getCurrentPosition(): Promise<Position> {
+  const { coords } = await getCurrentPositionAsync(POSITION_OPTIONS);
+  return { lat: coords.latitude, lng: coords.longitude };
+}
