@@ -16,8 +16,8 @@ export function DateTimeField({ label, mode, value, onChange }: DateTimeFieldPro
 
   function handleChange(text: string) {
     setTypedText(text);
-    const { date, time } = { ...parts, [mode]: text };
-    const editedDateTime = DateTime.fromISO(`${date}T${time}`);
+    const editedParts = { ...parts, [mode]: text };
+    const editedDateTime = DateTime.fromISO(`${editedParts.date}T${editedParts.time}`);
     if (editedDateTime.isValid) onChange(editedDateTime.toJSDate());
   }
 
