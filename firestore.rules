@@ -35,7 +35,7 @@ service cloud.firestore {
 
     match /{collection}/{documentId} {
       // Shared by two members.
-      allow read: if collection in ['connections', 'calls', 'meetups', 'bookings']
+      allow read: if collection in ['connections', 'calls', 'meetups', 'areaRequests', 'bookings']
         && isActive() && request.auth.uid in resource.data.memberIds;
       // Private to one member.
       allow read: if collection in ['notices', 'meetupCodes', 'coachSessions', 'xpEvents', 'userAchievements']

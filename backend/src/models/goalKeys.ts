@@ -14,8 +14,11 @@ function getCombinationKeys({ goals, expertise }: GoalOwner, size: number): stri
   return [...new Set(combinations.map((combination) => combination.join('+')))];
 }
 
-/** Index keys from the closest overlap to the loosest: three goals, two, one, then the field. */
-export function getGoalKeyTiers(person: GoalOwner): string[][] {
+/** Index keys from the closest overlap to the loosest: goal combinations by size, then fields. */
+export function getGoalKeyTiers(person: GoalOwner, combinationSizes = [3, 2, 1]): string[][] {
   const fieldKeys = getAllGoals(person).map((goal) => `field:${FIELD_BY_GOAL[goal]}`);
-  return [...[3, 2, 1].map((size) => getCombinationKeys(person, size)), [...new Set(fieldKeys)]];
+  return [
+    ...combinationSizes.map((size) => getCombinationKeys(person, size)),
+    [...new Set(fieldKeys)],
+  ];
 }

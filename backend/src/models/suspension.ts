@@ -2,9 +2,9 @@ import type { User } from '@carrel/common/entities/user';
 import type { BackendContext } from '../context';
 import { closeConnection } from './connectionClosure';
 import { queryConnectionsOf } from './connections';
-import { createBatch, readQuery } from './database';
+import { readQuery, runTransaction } from './database';
 import { getProfiles } from './profiles';
-import { getUsers } from './users';
+import { findUser, getUsers } from './users';
 
 type Suspension = { status: 'banned' | 'deleting' } & Partial<
   Pick<User, 'sanction' | 'deletionRequestedAt'>
@@ -16,11 +16,15 @@ export async function suspendAccount(
   userId: string,
   suspension: Suspension,
 ) {
-  await createBatch()
-    .update(getUsers().doc(userId), suspension)
-    .update(getProfiles().doc(userId), { status: suspension.status })
-    .commit();
-  const removedPersona = suspension.status === 'deleting' ? { [userId]: null } : {};
+  const status = await runTransaction(async (transaction) => {
+    // A ban must not undo a deletion request.
+    const user = await findUser(userId, transaction);
+    const newStatus = user?.status === 'deleting' ? 'deleting' : suspension.status;
+    transaction.update(getUsers().doc(userId), { ...suspension, status: newStatus });
+    transaction.update(getProfiles().doc(userId), { status: newStatus });
+    return newStatus;
+  });
+  const removedPersona = status === 'deleting' ? { [userId]: null } : {};
   const connections = await readQuery(queryConnectionsOf(userId));
   await Promise.all(
     connections.map(({ id }) =>

@@ -31,6 +31,8 @@ export interface Message {
   body: string;
   language: Language;
   translations: Partial<Record<Language, string>>;
+  /** The label of the model that wrote `translations`. */
+  modelLabel?: string | null;
   sentAt: Date;
   status: 'pending' | 'sent' | 'failed';
   /** Present on `callEnded`. */

@@ -24,7 +24,7 @@ const NAMED_HANDLE =
 const DATE_OR_YEAR_RANGE =
   /\b((19|20)\d\d[-./]\d\d?[-./]\d\d?|\d\d?[-./]\d\d?[-./](19|20)\d\d|(19|20)\d\d ?[-–/] ?(19|20)\d\d)\b/g;
 // Catches national numbers from a country other than the device's.
-const PHONE_LIKE_DIGITS = /(^|[^\w.,/=-])(\d{9,11}|\d{3}[ -]\d{3}[ -](?!000)\d{3,4})(?![\w-])/;
+const PHONE_LIKE_DIGITS = /(^|[^\w.,/=-])(\d{9,11}|\d{3}\)?[ -]\d{3}[ -](?!000)\d{3,4})(?![\w-])/;
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\u1100-\u11ff]/;
 const NAME_PARTICLES = new Set(['van', 'von', 'der', 'den', 'del', 'dos', 'das', 'bin', 'the']);
 
@@ -68,7 +68,8 @@ export function findIdentityHint(rawText: string, sender: Sender): IdentityHint 
   if (links.some((link) => link.schema === 'mailto:') || SPELLED_OUT_EMAIL.test(text))
     return 'email';
   if (links.some((link) => isProfileLink(link.url))) return 'profileLink';
-  if (hasPhoneNumber(text, sender.countryCode)) return 'phone';
+  const textWithoutLinks = links.reduce((rest, link) => rest.replace(link.raw, 'link'), text);
+  if (hasPhoneNumber(textWithoutLinks, sender.countryCode)) return 'phone';
   if (AT_HANDLE.test(text) || NAMED_HANDLE.test(text)) return 'handle';
   return hasRealName(text, sender.realName) ? 'realName' : null;
 }

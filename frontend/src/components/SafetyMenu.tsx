@@ -15,11 +15,13 @@ import { RowGroup } from './RowGroup';
 interface SafetyMenuProps {
   userId: string;
   name: string;
+  /** A research opening that a report should include. */
+  openingId?: string;
   onBlocked?: () => void;
 }
 
 /** The button that offers Leave, Block and Report, wherever a person is shown. */
-export function SafetyMenu({ userId, name, onBlocked }: SafetyMenuProps) {
+export function SafetyMenu({ userId, name, openingId, onBlocked }: SafetyMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
@@ -38,7 +40,7 @@ export function SafetyMenu({ userId, name, onBlocked }: SafetyMenuProps) {
 
   function openReport() {
     closeDialog();
-    navigation.navigate('Report', { userId });
+    navigation.navigate('Report', { userId, openingId });
   }
 
   return (
