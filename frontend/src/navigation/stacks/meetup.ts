@@ -1,5 +1,13 @@
+import { MeetupScreen } from '../../screens/meetup/MeetupScreen';
+import { PlannerScreen } from '../../screens/meetup/PlannerScreen';
 import type { StackDefinition } from '../routes';
 
-export type MeetupRoutes = Record<never, never>;
+export type MeetupRoutes = {
+  Meetup: { connectionId: string };
+  MeetupPlanner: { connectionId: string };
+};
 
-export const meetupStack: StackDefinition<MeetupRoutes> = {};
+export const meetupStack: StackDefinition<MeetupRoutes> = {
+  Meetup: { component: MeetupScreen, path: 'meetup/:connectionId' },
+  MeetupPlanner: { component: PlannerScreen, path: 'plan-meetup/:connectionId' },
+};
