@@ -1,0 +1,57 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { QueryView } from '../../components/QueryView';
+import { SPACING } from '../../utils/theme';
+
+interface PagedCardListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  getKey: (item: Item) => string;
+  renderCard: (item: Item) => ReactElement;
+  header?: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A FlatList rather than a FlashList, because cards hold state that recycling would carry over. */
+export function PagedCardList<Item>(props: PagedCardListProps<Item>) {
+  const { query, getKey, renderCard, header, emptyState } = props;
+  // Background refetches must not show the pull indicator.
+  const [isPulled, setIsPulled] = useState(false);
+
+  function refreshList() {
+    setIsPulled(true);
+    void query.refetch().finally(() => setIsPulled(false));
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+      void query.fetchNextPage();
+  }
+
+  function renderFooter() {
+    if (query.isFetchingNextPage) return <LoadingState />;
+    if (!query.isFetchNextPageError) return null;
+    return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
+  }
+
+  return (
+    <FlatList
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderCard(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      ListFooterComponent={renderFooter()}
+      refreshing={isPulled}
+      onRefresh={refreshList}
+      onEndReached={loadNextPage}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12, padding: SPACING.md, paddingTop: SPACING.sm },
+});
