@@ -1,3 +1,5 @@
+import { translationRoutes } from '../routes/translations';
 import type { Feature } from './feature';
 
-export const translationFeature: Feature = {};
+/** Translations are fields of a message, so the conversations source purges them. */
+export const translationFeature: Feature = { routes: translationRoutes };

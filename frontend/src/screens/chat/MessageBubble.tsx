@@ -12,15 +12,26 @@ interface MessageBubbleProps {
   message: Message;
   isOwn: boolean;
   partnerName: string;
+  /** Displayed instead of the message's body. */
+  translation?: string;
+  /** Precedes the time in the footnote. */
+  note?: string;
 }
 
-export function MessageBubble({ message, isOwn, partnerName }: MessageBubbleProps) {
+export function MessageBubble({
+  message,
+  isOwn,
+  partnerName,
+  translation,
+  note,
+}: MessageBubbleProps) {
   const { t } = useTranslation();
   const { formatDate } = useLanguage();
   const styles = useStyles(createStyles);
-  const text = getMessageText(t, message);
+  const text = translation ?? getMessageText(t, message);
   const isSent = message.status === 'sent';
   const footnote = joinDetails([
+    note,
     isSent && formatDate(message.sentAt, 'time'),
     isOwn && t(`chat.status.${message.status}`),
   ]);

@@ -1,8 +1,9 @@
 import type { Message } from '@carrel/common/entities/message';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { isSameDay } from '../../utils/formatters';
 import { MessageRow } from './MessageRow';
+import type { TranslationResults } from './useMessageTranslations';
 
 const SCROLL_BEHAVIOUR = {
   startRenderingFromBottom: true,
@@ -10,9 +11,14 @@ const SCROLL_BEHAVIOUR = {
   animateAutoScrollToBottom: false,
 };
 
+function toggleId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
+}
+
 interface MessageListProps {
   /** Oldest first. */
   messages: Message[];
+  translationResults: TranslationResults;
   userId: string;
   partnerName: string;
   header: ReactElement | null;
@@ -21,11 +27,15 @@ interface MessageListProps {
 
 export function MessageList({
   messages,
+  translationResults,
   userId,
   partnerName,
   header,
   onStartReached,
 }: MessageListProps) {
+  // Kept here because the list recycles rows, and with them their state.
+  const [idsShowingOriginal, toggleOriginal] = useReducer(toggleId, []);
+
   function renderMessage({ item: message, index }: ListRenderItemInfo<Message>) {
     const previous = messages[index - 1];
     const startsDay =
@@ -36,6 +46,9 @@ export function MessageList({
         isOwn={message.senderId === userId}
         partnerName={partnerName}
         startsDay={startsDay}
+        translationResult={translationResults[message.id]}
+        showsOriginal={idsShowingOriginal.includes(message.id)}
+        onToggleOriginal={toggleOriginal}
       />
     );
   }

@@ -1,4 +1,3 @@
-import type { Message } from '@carrel/common/entities/message';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,18 +7,22 @@ import { SPACING } from '../../utils/theme';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
 import { getMessageText } from './messageText';
+import { ReceivedMessage, type ReceivedMessageProps } from './ReceivedMessage';
 
-interface MessageRowProps {
-  message: Message;
+interface MessageRowProps extends ReceivedMessageProps {
   isOwn: boolean;
-  partnerName: string;
   startsDay: boolean;
 }
 
-export const MessageRow = memo(function MessageRow({ startsDay, ...props }: MessageRowProps) {
+export const MessageRow = memo(function MessageRow({
+  isOwn,
+  startsDay,
+  ...props
+}: MessageRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useLanguage();
-  const { message } = props;
+  const { message, partnerName } = props;
+  const isText = message.kind === 'text';
   return (
     <View style={styles.row}>
       {startsDay && (
@@ -27,9 +30,9 @@ export const MessageRow = memo(function MessageRow({ startsDay, ...props }: Mess
           {formatDate(message.sentAt, 'date')}
         </AppText>
       )}
-      {message.kind === 'text' ? (
-        <MessageBubble {...props} />
-      ) : (
+      {isText && isOwn && <MessageBubble isOwn message={message} partnerName={partnerName} />}
+      {isText && !isOwn && <ReceivedMessage {...props} />}
+      {!isText && (
         <AppText variant="detail" tone="muted" isCentered style={styles.separator}>
           {getMessageText(t, message)}
         </AppText>
