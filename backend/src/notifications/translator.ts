@@ -18,5 +18,6 @@ const loadInstance = memoize(async () => {
 
 /** Translates the `mail` and `notices` sections of the app's locale catalogues. */
 export async function getTranslator(language: Language): Promise<Translate> {
-  return (await loadInstance()).getFixedT(language);
+  const instance = await loadInstance();
+  return (key, values) => instance.t(key, { lng: language, defaultValue: key, replace: values });
 }

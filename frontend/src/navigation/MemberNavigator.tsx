@@ -10,6 +10,7 @@ import { OutboxProvider } from '../contexts/OutboxContext';
 import { useSession } from '../contexts/SessionContext';
 import { CallHost } from '../screens/call/CallHost';
 import { LocationHost } from '../screens/map/LocationHost';
+import { MeetupHost } from '../screens/meetup/MeetupHost';
 import { CelebrationHost } from '../screens/progress/CelebrationHost';
 import { MainTabs, TAB_PATHS } from './MainTabs';
 import { STACK_SCREENS } from './stackScreens';
@@ -55,6 +56,7 @@ export function MemberNavigator() {
                     <Stack.Screen key={name} name={name} component={component} />
                   ))}
                 </Stack.Navigator>
+                <MeetupHost />
                 <CelebrationHost />
               </CallHost>
             </LocationHost>

@@ -11,6 +11,7 @@ import {
 } from 'firebase/auth';
 import type { SignInProvider } from '../types/adapters';
 import { clearAccountStorage } from './accountStorage';
+import { readDeviceSetting, writeDeviceSetting } from './deviceSettings';
 
 interface Credentials {
   email: string;
@@ -36,11 +37,24 @@ function throwAsApiError(error: unknown): never {
   throw new ApiError((error instanceof FirebaseError && ERROR_CODES[error.code]) || 'internal');
 }
 
+/**
+ * Auth reports a restored session only after a network request. The last known id is reported
+ * first, so that a returning person sees their stored data at once.
+ */
 export function watchUserId(onChange: (userId: string | null) => void): () => void {
-  return onAuthStateChanged(getAuth(), (user) => onChange(user?.uid ?? null));
+  let hasAuthReported = false;
+  void readDeviceSetting('signedInUserId').then(
+    (userId) => userId && !hasAuthReported && onChange(userId),
+  );
+  return onAuthStateChanged(getAuth(), (user) => {
+    hasAuthReported = true;
+    void writeDeviceSetting('signedInUserId', user?.uid ?? '');
+    onChange(user?.uid ?? null);
+  });
 }
 
 export async function getIdToken({ forceRefresh = false } = {}): Promise<string | undefined> {
+  await getAuth().authStateReady();
   return getAuth().currentUser?.getIdToken(forceRefresh).catch(throwAsApiError);
 }
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** Choices that belong to the device and survive a sign-out. */
-type DeviceSettingName = 'language' | 'appearance';
+/** Values that belong to the device, not to an account. */
+type DeviceSettingName = 'language' | 'appearance' | 'signedInUserId';
 
 export function readDeviceSetting(name: DeviceSettingName): Promise<string | null> {
   return AsyncStorage.getItem(`device/${name}`);
