@@ -4,7 +4,7 @@ import { applyAward } from '@carrel/common/rules/xp';
 import type { BackendContext } from '../context';
 import { createKeyedHash } from '../utils/keyedHash';
 import { getCollection, readDocument } from './database';
-import { updateProgress } from './progress';
+import { updateProgress } from './progressUpdates';
 
 export interface Award {
   userId: string;
@@ -22,7 +22,7 @@ export function awardXp(context: BackendContext, { userId, reason, causeId }: Aw
   const id = createKeyedHash(context.settings, 'xpEvent', `${userId}:${reason}:${causeId}`);
   const eventReference = getXpEvents().doc(id);
 
-  return updateProgress(userId, async ({ progress: before, profile, batch }) => {
+  return updateProgress(context, userId, async ({ progress: before, profile, batch }) => {
     if (profile.status !== 'active' || (await readDocument(eventReference))) return null;
     const after = applyAward(before, reason, context.now);
     const createdAt = after.lastAwardedAt;

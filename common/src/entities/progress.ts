@@ -11,6 +11,10 @@ export type XpReason = (typeof XP_REASONS)[number];
 
 export type AwardCounts = Record<XpReason, number>;
 
+export const LEADERBOARD_PERIODS = ['week', 'allTime'] as const;
+
+export type LeaderboardPeriod = (typeof LEADERBOARD_PERIODS)[number];
+
 /** `progress/{userId}`: read by its owner, written by the server. */
 export interface Progress {
   userId: string;
@@ -24,6 +28,10 @@ export interface Progress {
   awardCounts: AwardCounts;
   /** False once the owner has left the leaderboards. */
   isListed: boolean;
+  /** The leaderboard shards that count the owner. */
+  shardIds: Record<LeaderboardPeriod, string[]>;
+  /** When `shardIds` becomes outdated without a write: the start of a minor's adulthood. */
+  staleAt: Date | null;
 }
 
 /** `xpEvents/{id}`: read by its owner. The id is a hash of the award's cause. */
@@ -59,5 +67,7 @@ export function buildEmptyProgress(userId: string): Progress {
       coachSession: 0,
     },
     isListed: true,
+    shardIds: { week: [], allTime: [] },
+    staleAt: null,
   };
 }

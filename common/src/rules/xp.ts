@@ -34,6 +34,14 @@ export function getWeekIndex(time: Date): number {
   return Math.floor((getDayIndex(time) + DAYS_FROM_MONDAY_TO_EPOCH) / DAYS_PER_WEEK);
 }
 
+export function getWeekEnd(time: Date): Date {
+  return new Date(((getWeekIndex(time) + 1) * DAYS_PER_WEEK - DAYS_FROM_MONDAY_TO_EPOCH) * DAY_MS);
+}
+
+export function getDayEnd(time: Date): Date {
+  return new Date((getDayIndex(time) + 1) * DAY_MS);
+}
+
 export function getDayXp(progress: Progress, now: Date): number {
   return getDayIndex(now) > getDayIndex(progress.lastAwardedAt) ? 0 : progress.dayXp;
 }

@@ -1,5 +1,8 @@
+import { ProgressScreen } from '../../screens/progress/ProgressScreen';
 import type { StackDefinition } from '../routes';
 
-export type ProgressRoutes = Record<never, never>;
+export type ProgressRoutes = { Progress: undefined };
 
-export const progressStack: StackDefinition<ProgressRoutes> = {};
+export const progressStack: StackDefinition<ProgressRoutes> = {
+  Progress: { component: ProgressScreen, path: 'progress' },
+};
