@@ -8,3 +8,8 @@ declare module '*/generated/catalogues.json' {
   const catalogues: import('i18next').Resource;
   export default catalogues;
 }
+
+declare module '*/generated/untrustedDomains.json' {
+  const untrustedDomains: string[];
+  export default untrustedDomains;
+}
