@@ -1,0 +1,57 @@
+import { getReportEndpoint, type ReportDetails } from '@carrel/common/api/moderation';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { QueryView } from '../../components/QueryView';
+import { Section } from '../../components/Section';
+import { Tag } from '../../components/Tag';
+import { useLanguage } from '../../contexts/LanguageContext';
+import { useRouteParams } from '../../hooks/useAppNavigation';
+import { useEndpointQuery } from '../../hooks/useEndpoint';
+import { DecisionHistory } from './DecisionHistory';
+import { EvidenceList } from './EvidenceList';
+import { MemberRow } from './MemberRow';
+import { ModeratorScreen } from './ModeratorScreen';
+import { getPartyDetails } from './partyLabels';
+import { Quotation } from './Quotation';
+import { ReportActions } from './ReportActions';
+import { ReportTags } from './ReportTags';
+
+function ReportCase({ report }: { report: ReportDetails }) {
+  const { t } = useTranslation();
+  const { formatDate } = useLanguage();
+  const reportedAt = formatDate(new Date(report.createdAt), 'dateTime');
+  return (
+    <>
+      <MemberRow persona={report.targetPersona} details={getPartyDetails(t, report.target)} />
+      <ReportTags report={report}>
+        {report.openReportCount > 1 && (
+          <Tag label={t('moderation.openReports', { total: report.openReportCount })} />
+        )}
+      </ReportTags>
+      <Section caption={t('moderation.reporter')}>
+        <Card>
+          <Quotation
+            source={[...getPartyDetails(t, report.reporter), reportedAt]}
+            text={report.note}
+          />
+        </Card>
+      </Section>
+      <EvidenceList report={report} />
+      <DecisionHistory entries={report.history} />
+    </>
+  );
+}
+
+export function ReportCaseScreen() {
+  const { t } = useTranslation();
+  const { reportId } = useRouteParams<'ReportCase'>();
+  const query = useEndpointQuery(getReportEndpoint, { reportId }, { gcTime: 0 });
+  return (
+    <ModeratorScreen
+      title={t('moderation.screens.Reports')}
+      footer={query.data && <ReportActions report={query.data} />}
+    >
+      <QueryView query={query}>{(report) => <ReportCase report={report} />}</QueryView>
+    </ModeratorScreen>
+  );
+}
