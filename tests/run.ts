@@ -1,19 +1,17 @@
 import { DEV_FUNCTIONS_ENTRY } from '../dev/runner/emulators';
 import { runCommand } from '../dev/runner/shutdown';
-import { runTool, serveWebBuild, startTestStack } from './support/stack';
+import { runProductionSuite } from './production/runProductionSuite';
+import { exportDevApp, runTool, serveWebBuild, startTestStack } from './support/stack';
 
-async function runEmulatorSuite(name: string, filters: string[]) {
-  const { emulators } = await startTestStack();
+async function runEmulatorSuite(name: string, filters: string[], functionsEntry?: string) {
+  const { emulators } = await startTestStack({ functionsEntry });
   const hasPassed = await runTool('vitest', ['run', '--project', name, ...filters]);
   await emulators.stop();
   return hasPassed;
 }
 
 async function runBrowserSuite(filters: string[]) {
-  if (
-    !(await runTool('expo', ['export', '--platform', 'web'], { directory: 'dev', isQuiet: true }))
-  )
-    return false;
+  await exportDevApp();
   const { addresses, emulators } = await startTestStack({ functionsEntry: DEV_FUNCTIONS_ENTRY });
   serveWebBuild('dev/dist', addresses);
   const hasPassed = await runTool('playwright', ['test', ...filters]);
@@ -27,6 +25,8 @@ const SUITES: Record<string, (filters: string[]) => Promise<boolean>> = {
   api: (filters) => runEmulatorSuite('api', filters),
   native: (filters) => runTool('jest', filters),
   e2e: runBrowserSuite,
+  soak: (filters) => runEmulatorSuite('soak', filters, DEV_FUNCTIONS_ENTRY),
+  production: runProductionSuite,
 };
 
 /** Usage: `npm test -- [suite [arguments for its runner]]`. */
@@ -43,6 +43,7 @@ async function runSuites() {
     if (!(await SUITES[name](filters))) failedSuites.push(name);
   }
   if (failedSuites.length > 0) throw new Error(`Failed suites: ${failedSuites.join(', ')}.`);
+  console.log(`\nSuites: ${selectedSuite ? 1 : Object.keys(SUITES).length} passed, 0 failed`);
   return 0;
 }
 

@@ -18,6 +18,8 @@ export default defineConfig({
           ...TIMEOUTS,
         },
       },
+      { test: { name: 'soak', include: ['soak/*.test.ts'], testTimeout: 900_000 } },
+      { test: { name: 'production', include: ['production/*.test.ts'], ...TIMEOUTS } },
     ],
   },
 });

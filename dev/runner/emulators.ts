@@ -69,7 +69,10 @@ async function bundleFunctions(
   const lines = Object.entries(variables)
     .filter(([, value]) => value)
     .map(([name, value]) => `${name}=${value}`);
-  writeFileSync(path.join(outputDirectory, '.env.local'), lines.join('\n'));
+  // Without .secret.local, the emulator asks Secret Manager for each declared secret.
+  for (const fileName of ['.env.local', '.secret.local']) {
+    writeFileSync(path.join(outputDirectory, fileName), lines.join('\n'));
+  }
   await bundler.rebuild();
   if (options.isWatching) await bundler.watch();
 }

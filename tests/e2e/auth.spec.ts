@@ -48,22 +48,26 @@ for (const provider of ['Google', 'Apple']) {
   });
 }
 
-test('the link mailed over SMTP resets the password', async ({ openDevice }) => {
-  const { email } = await createMember();
-  const page = await openDevice();
-  await page.goto('/');
-  await getButton(page, 'Sign in').click();
-  await getField(page, 'E-mail').fill(email);
-  await getButton(page, 'Forgot password?').click();
-  await getButton(page, 'Send reset link').click();
+test(
+  'the link mailed over SMTP resets the password',
+  { tag: '@production' },
+  async ({ openDevice }) => {
+    const { email } = await createMember();
+    const page = await openDevice();
+    await page.goto('/');
+    await getButton(page, 'Sign in').click();
+    await getField(page, 'E-mail').fill(email);
+    await getButton(page, 'Forgot password?').click();
+    await getButton(page, 'Send reset link').click();
 
-  // The emulator's reset page takes the password as a parameter.
-  const [resetUrl] = (await waitForMail(email)).text.match(/http\S+/);
-  await fetch(`${resetUrl}&newPassword=new-password`);
-  await page.reload();
-  await submitCredentials(page, 'Sign in', email, 'new-password');
-  await expect(page.getByRole('heading', { name: 'Matches' })).toBeVisible();
-});
+    // The emulator's reset page takes the password as a parameter.
+    const [resetUrl] = (await waitForMail(email)).text.match(/http\S+/);
+    await fetch(`${resetUrl}&newPassword=new-password`);
+    await page.reload();
+    await submitCredentials(page, 'Sign in', email, 'new-password');
+    await expect(page.getByRole('heading', { name: 'Matches' })).toBeVisible();
+  },
+);
 
 test('someone under 13 is stopped and leaves no account', async ({ openApp }) => {
   const person = await createAuthUser();

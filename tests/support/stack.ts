@@ -10,6 +10,8 @@ import { OFFLINE_ENVIRONMENT } from '../../dev/runner/environment';
 import { startMailInbox } from '../../dev/runner/mailInbox';
 import { assertPrerequisites, findBusyPort } from '../../dev/runner/prerequisites';
 
+export const EMULATOR_LOG_PATH = path.join(ROOT_DIRECTORY, '.local/test-emulators.log');
+
 /** Picks free ports below the ephemeral range, so that tests can run beside `npm run dev`. */
 export async function findFreeAddresses(): Promise<StackAddresses> {
   const addresses = getStackAddresses(20_000 + 20 * randomInt(600));
@@ -28,8 +30,10 @@ export async function startTestStack(options: TestStackOptions = {}) {
   const addresses = options.addresses ?? (await findFreeAddresses());
   process.env.CARREL_APP_PORT = String(addresses.ports.app);
   startMailInbox(addresses);
-  const logPath = path.join(ROOT_DIRECTORY, '.local/test-emulators.log');
-  return { addresses, emulators: await startEmulators({ ...options, addresses, logPath }) };
+  return {
+    addresses,
+    emulators: await startEmulators({ ...options, addresses, logPath: EMULATOR_LOG_PATH }),
+  };
 }
 
 export function serveWebBuild(buildDirectory: string, { ports }: StackAddresses) {
@@ -53,4 +57,20 @@ export async function runTool(
   });
   const [exitCode] = await once(child, 'exit');
   return exitCode === 0;
+}
+
+export async function runBuildTool(
+  command: string,
+  commandArguments: string[],
+  options: { directory: string; variables?: object },
+) {
+  if (!(await runTool(command, commandArguments, { ...options, isQuiet: true }))) {
+    throw new Error(
+      `Command "${command} ${commandArguments.join(' ')}" failed in ${options.directory}.`,
+    );
+  }
+}
+
+export function exportDevApp() {
+  return runBuildTool('expo', ['export', '--platform', 'web'], { directory: 'dev' });
 }
