@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useRegisterModal } from '../hooks/useModalPresence';
 import { AppFrame } from './AppFrame';
 
 interface FullScreenModalProps extends PropsWithChildren {
@@ -10,6 +11,7 @@ interface FullScreenModalProps extends PropsWithChildren {
 
 /** Covers whatever screen is open, while it is mounted. */
 export function FullScreenModal({ label, onClose, children }: FullScreenModalProps) {
+  useRegisterModal();
   return (
     <Modal
       transparent
