@@ -24,76 +24,79 @@ interface CallOutcome {
   endedAt: Date;
 }
 
-function getTimeoutOutcome(call: Call): CallOutcome {
+function findTimeoutOutcome(call: Call, now: Date): CallOutcome | null {
+  if (!isCallOverdue(call, now)) return null;
   const deadline = getCallDeadline(call);
   if (call.state === 'ringing') return { state: 'missed', endedAt: deadline };
   // An abandoned call lasted until the absent member's last heartbeat.
   return { state: 'ended', endedAt: addMilliseconds(deadline, -HEARTBEAT_TIMEOUT_MS) };
 }
 
-function getOutcome(call: Call, now: Date, actorId: string): CallOutcome {
-  if (isCallOverdue(call, now)) return getTimeoutOutcome(call);
-  if (call.state === 'active') return { state: 'ended', endedAt: now };
-  return { state: actorId === call.callerId ? 'missed' : 'declined', endedAt: now };
+function getHangUpOutcome(call: Call, now: Date, userId: string): CallOutcome {
+  const unansweredState = userId === call.callerId ? 'missed' : 'declined';
+  const state = call.state === 'active' ? 'ended' : unansweredState;
+  return findTimeoutOutcome(call, now) ?? { state, endedAt: now };
 }
 
 function getElapsedSeconds(start: Date, end: Date): number {
   return Math.max(0, Math.round((end.getTime() - start.getTime()) / SECOND_MS));
 }
 
-function writeOutcome(transaction: Transaction, call: Call, outcome: CallOutcome, actorId: string) {
-  transaction.update(getCalls().doc(call.id), { ...outcome });
+function writeOutcome(transaction: Transaction, call: Call, { state, endedAt }: CallOutcome) {
+  transaction.update(getCalls().doc(call.id), { state, endedAt });
   addSystemMessage(transaction, {
     connectionId: call.connectionId,
-    senderId: actorId,
+    senderId: call.callerId,
     kind: 'call',
-    code: MESSAGE_CODES[outcome.state],
+    code: MESSAGE_CODES[state],
     causeId: call.id,
-    ...(call.answeredAt && {
-      durationSeconds: getElapsedSeconds(call.answeredAt, outcome.endedAt),
-    }),
+    ...(call.answeredAt && { durationSeconds: getElapsedSeconds(call.answeredAt, endedAt) }),
   });
 }
 
-/**
- * The only writer of a final state, so each call has one message and one event. Without `userId`,
- * the closure is attributed to the caller.
- */
-async function closeCall(context: BackendContext, callId: string, userId?: string): Promise<void> {
-  const call = await runTransaction(async (transaction) => {
-    const before = await findCall(callId, transaction);
-    if (!before || !isCallOpen(before)) return null;
-    const actorId = userId ?? before.callerId;
-    const outcome = getOutcome(before, context.now, actorId);
-    writeOutcome(transaction, before, outcome, actorId);
-    return { ...before, ...outcome };
-  });
-  if (call?.state === 'ended') {
-    await context.emitEvent('callCompleted', { callId, memberIds: call.memberIds });
-  } else if (call?.state === 'missed') {
-    await announceMissedCall(context, call);
-  }
-}
-
-async function announceMissedCall(context: BackendContext, { connectionId, callerId }: Call) {
+async function emitMissedCall(context: BackendContext, { connectionId, callerId }: Call) {
   const connection = await findConnection(connectionId);
   if (!connection) return;
   await context.emitEvent('partnerActed', { connection, actorId: callerId, kind: 'callMissed' });
 }
 
-export async function endCall(context: BackendContext, userId: string, callId: string) {
-  await getOwnCall(userId, callId);
-  await closeCall(context, callId, userId);
+/**
+ * The only writer of a final state, so each call yields one message and at most one event.
+ * `getOutcome` runs inside the transaction; it returns null to leave the call open.
+ */
+async function closeCall(
+  context: BackendContext,
+  callId: string,
+  getOutcome: (call: Call) => CallOutcome | null,
+): Promise<void> {
+  const call = await runTransaction(async (transaction) => {
+    const before = await findCall(callId, transaction);
+    const outcome = before && isCallOpen(before) && getOutcome(before);
+    if (!outcome) return null;
+    writeOutcome(transaction, before, outcome);
+    return { ...before, ...outcome };
+  });
+  if (call?.state === 'ended') {
+    await context.emitEvent('callCompleted', { callId, memberIds: call.memberIds });
+  } else if (call?.state === 'missed') {
+    await emitMissedCall(context, call);
+  }
 }
 
-/** Returns whether `call` was overdue. */
-export async function closeCallIfOverdue(context: BackendContext, call: Call): Promise<boolean> {
-  const isOverdue = isCallOverdue(call, context.now);
-  if (isOverdue) await closeCall(context, call.id);
-  return isOverdue;
+export async function endCall(context: BackendContext, userId: string, callId: string) {
+  await getOwnCall(userId, callId);
+  await closeCall(context, callId, (call) => getHangUpOutcome(call, context.now, userId));
+}
+
+/** `call` can be stale, so the transaction checks the stored deadline again. */
+export async function closeCallIfOverdue(context: BackendContext, call: Call): Promise<void> {
+  if (!isCallOverdue(call, context.now)) return;
+  await closeCall(context, call.id, (storedCall) => findTimeoutOutcome(storedCall, context.now));
 }
 
 export async function closeCallsOfConnection(context: BackendContext, connectionId: string) {
   const calls = await readQuery(queryOpenCalls().where('connectionId', '==', connectionId));
-  for (const { id } of calls) await closeCall(context, id);
+  for (const { id } of calls) {
+    await closeCall(context, id, (call) => getHangUpOutcome(call, context.now, call.callerId));
+  }
 }

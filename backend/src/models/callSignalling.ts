@@ -101,13 +101,14 @@ export async function acceptCall(context: BackendContext, userId: string, callId
     if (!isCallOverdue(before, context.now)) joinCall(transaction, before, userId, context.now);
     return before;
   });
-  if (await closeCallIfOverdue(context, call)) throw new ApiError('call_closed');
+  await closeCallIfOverdue(context, call);
+  if (isCallOverdue(call, context.now)) throw new ApiError('call_closed');
 }
 
 /** Needs no transaction: each member writes their own deadline, which a closed call ignores. */
 export async function recordHeartbeat(context: BackendContext, userId: string, callId: string) {
   const call = await getOwnCall(userId, callId);
-  const wasOverdue = await closeCallIfOverdue(context, call);
-  if (wasOverdue || call.state !== 'active') return;
+  await closeCallIfOverdue(context, call);
+  if (call.state !== 'active' || isCallOverdue(call, context.now)) return;
   await getCalls().doc(callId).update(buildHeartbeatUpdate(userId, context.now));
 }

@@ -10,8 +10,10 @@ export const expireCallJob: Job<{ callId: string }> = {
   async run(context, { callId }) {
     const call = await findCall(callId);
     if (!call || !isCallOpen(call)) return;
-    const wasOverdue = await closeCallIfOverdue(context, call);
-    if (!wasOverdue) await scheduleCallExpiry(context, call);
+    await closeCallIfOverdue(context, call);
+    // An answer at the last moment can extend the deadline between the two reads.
+    const latestCall = await findCall(callId);
+    if (latestCall && isCallOpen(latestCall)) await scheduleCallExpiry(context, latestCall);
   },
 };
 
