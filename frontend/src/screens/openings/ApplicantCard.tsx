@@ -1,12 +1,11 @@
+import { hasErrorCode } from '@carrel/common/api/endpoint';
 import {
   acceptApplicationEndpoint,
   declineApplicationEndpoint,
-  listApplicantsEndpoint,
   type Applicant,
   type ApplicationKey,
   type OpeningView,
 } from '@carrel/common/api/openings';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -18,7 +17,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { OpenChatButton } from './OpenChatButton';
 import { QuestionList } from './OpeningDetails';
-import { OPENING_QUERY_ENDPOINTS } from './openingQueries';
+import { OPENING_QUERY_ENDPOINTS, useRemovePendingApplicant } from './openingQueries';
 
 interface ApplicantCardProps {
   opening: OpeningView;
@@ -47,20 +46,24 @@ export function ApplicantCard({ opening, applicant, isAccepted }: ApplicantCardP
 
 function DecisionButtons({ applicationKey }: { applicationKey: ApplicationKey }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const { showToast, showError } = useToast();
+  const removeApplicant = useRemovePendingApplicant(applicationKey);
   const mutationOptions = {
     invalidates: OPENING_QUERY_ENDPOINTS,
+    onSuccess: removeApplicant,
     onError(error: Error) {
       showError(error);
-      // The student may have withdrawn since the list loaded.
-      void queryClient.invalidateQueries({ queryKey: [listApplicantsEndpoint.path] });
+      // The student has withdrawn since the list loaded.
+      if (hasErrorCode(error, 'request_closed')) removeApplicant();
     },
   };
   const decline = useEndpointMutation(declineApplicationEndpoint, mutationOptions);
   const accept = useEndpointMutation(acceptApplicationEndpoint, {
     ...mutationOptions,
-    onSuccess: () => showToast(t('systemMessages.connected')),
+    onSuccess() {
+      showToast(t('systemMessages.connected'));
+      removeApplicant();
+    },
   });
   return (
     <ButtonRow>

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { QueryView } from '../../components/QueryView';
+import { useToast } from '../../contexts/ToastContext';
 import { SPACING } from '../../utils/theme';
 
 interface PagedCardListProps<Item> {
@@ -17,12 +18,16 @@ interface PagedCardListProps<Item> {
 /** A FlatList rather than a FlashList, because cards hold state that recycling would carry over. */
 export function PagedCardList<Item>(props: PagedCardListProps<Item>) {
   const { query, getKey, renderCard, header, emptyState } = props;
+  const { showError } = useToast();
   // Background refetches must not show the pull indicator.
   const [isPulled, setIsPulled] = useState(false);
 
   function refreshList() {
     setIsPulled(true);
-    void query.refetch().finally(() => setIsPulled(false));
+    void query
+      .refetch({ throwOnError: true })
+      .catch(showError)
+      .finally(() => setIsPulled(false));
   }
 
   function loadNextPage() {

@@ -29,7 +29,7 @@ import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { useIdentityWarning } from '../../hooks/useIdentityWarning';
 import { getValidationMessage } from '../../utils/errorMessage';
 import { layout } from '../../utils/layout';
-import { getEmptyOpeningForm, openingFormSchema, type OpeningFormValues } from './openingForm';
+import { getDefaultFormValues, openingFormSchema, type OpeningFormValues } from './openingForm';
 import { OPENING_QUERY_ENDPOINTS } from './openingQueries';
 
 interface FieldProps {
@@ -41,7 +41,7 @@ export function PostOpeningScreen() {
   const { profile } = useAccount();
   const { showToast } = useToast();
   const { guardText, warningDialog } = useIdentityWarning('save');
-  const [defaultValues] = useState(() => ({ ...getEmptyOpeningForm(), goals: profile.expertise }));
+  const [defaultValues] = useState(() => getDefaultFormValues(profile.expertise));
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(openingFormSchema),
     defaultValues,

@@ -8,10 +8,10 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
@@ -33,26 +33,27 @@ export function ProfessorOpening({ opening }: { opening: OpeningView }) {
   const query = usePagedItems(listApplicantsEndpoint, { openingId: opening.id, state });
 
   const header = (
-    <View style={layout.tightStack}>
+    <View style={layout.stack}>
       <OpeningDetails opening={opening} isInitiallyOpen={false} />
       {opening.isOpen ? (
-        <>
-          <CloseOpeningButton opening={opening} />
-          <ChipGroup
-            label={t('openings.applicants')}
-            options={APPLICANT_FILTERS}
-            value={state}
-            getLabel={(option) => t(TEXT_KEYS_BY_STATE[option].label)}
-            onChange={setSelectedState}
-          />
-        </>
+        <ChipGroup
+          label={t('openings.applicants')}
+          options={APPLICANT_FILTERS}
+          value={state}
+          getLabel={(option) => t(TEXT_KEYS_BY_STATE[option].label)}
+          onChange={setSelectedState}
+        />
       ) : (
         <Section caption={t(TEXT_KEYS_BY_STATE[state].label)} />
       )}
     </View>
   );
   return (
-    <StackScreen title={t('openings.heading')} isScrollable={false}>
+    <StackScreen
+      title={t('openings.heading')}
+      isScrollable={false}
+      actions={opening.isOpen && <CloseOpeningButton opening={opening} />}
+    >
       <PagedCardList
         query={query}
         header={header}
@@ -80,8 +81,7 @@ function CloseOpeningButton({ opening }: { opening: OpeningView }) {
   });
   return (
     <>
-      <ActionButton
-        variant="link"
+      <IconButton
         icon="lock-closed-outline"
         label={t('openings.close')}
         onPress={() => setIsConfirming(true)}

@@ -1,5 +1,6 @@
 import { postOpeningEndpoint } from '@carrel/common/api/openings';
 import { addMilliseconds, DAY_MS } from '@carrel/common/duration';
+import type { GoalId } from '@carrel/common/goals';
 import { isValidDeadline } from '@carrel/common/rules/openings';
 import { normalizeDigits } from '@carrel/common/text';
 import { z } from 'zod';
@@ -28,7 +29,7 @@ export const openingFormSchema = postOpeningEndpoint.request.extend({
 
 export type OpeningFormValues = z.input<typeof openingFormSchema>;
 
-export function getEmptyOpeningForm(): OpeningFormValues {
+export function getDefaultFormValues(goals: GoalId[]): OpeningFormValues {
   const deadline = addMilliseconds(new Date(), DEFAULT_DURATION_MS);
-  return { title: '', description: '', goals: [], seatCount: '1', deadline, questions: [] };
+  return { title: '', description: '', goals, seatCount: '1', deadline, questions: [] };
 }

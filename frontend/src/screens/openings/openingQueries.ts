@@ -5,11 +5,14 @@ import {
   listAppliedOpeningsEndpoint,
   listPostedOpeningsEndpoint,
   listRankedOpeningsEndpoint,
+  type Applicant,
+  type ApplicationKey,
   type Page,
 } from '@carrel/common/api/openings';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { z } from 'zod';
+import { useAccount } from '../../contexts/AccountContext';
 import { useInbox } from '../../contexts/InboxContext';
 import { useEndpointQuery } from '../../hooks/useEndpoint';
 import { useIsInView } from '../../hooks/useIsInView';
@@ -21,12 +24,11 @@ export const OPENING_QUERY_ENDPOINTS = [
   listRankedOpeningsEndpoint,
   listAppliedOpeningsEndpoint,
   listPostedOpeningsEndpoint,
-  listApplicantsEndpoint,
 ];
 
 /**
- * Clients cannot listen to openings. A query with the returned options refetches when its screen
- * comes into view, and when a notice about an opening arrives.
+ * Clients cannot listen to openings. A query with the returned options refetches on mount, when a
+ * notice about an opening arrives, and when its screen returns into view with stale data.
  */
 function useRefetchOptions({ path }: Endpoint) {
   const queryClient = useQueryClient();
@@ -38,17 +40,20 @@ function useRefetchOptions({ path }: Endpoint) {
     handledTimeRef.current = noticeTime;
     void queryClient.invalidateQueries({ queryKey: [path] });
   }, [noticeTime, path, queryClient]);
-  return { enabled: useIsInView(), staleTime: 0 };
+  return { enabled: useIsInView(), refetchOnMount: 'always' } as const;
 }
 
 export function useOpening(openingId: string) {
-  return useEndpointQuery(getOpeningEndpoint, { openingId }, useRefetchOptions(getOpeningEndpoint));
+  const options = useRefetchOptions(getOpeningEndpoint);
+  return useEndpointQuery(getOpeningEndpoint, { openingId }, { ...options, staleTime: 0 });
 }
 
 export type PagedEndpoint<Item> = Endpoint<z.ZodType, z.ZodType<Page<Item, unknown>>>;
 
 /** `data` is the items of every page loaded so far. */
 export function usePagedItems<Item>(endpoint: PagedEndpoint<Item>, input: object = {}) {
+  const { goals } = useAccount().profile;
+
   async function fetchPage(cursor: unknown): Promise<Page<Item, unknown>> {
     const page = await callEndpoint(endpoint, { ...input, cursor });
     // The server bounds its reads, so a page before the end can be empty.
@@ -57,10 +62,28 @@ export function usePagedItems<Item>(endpoint: PagedEndpoint<Item>, input: object
 
   return useInfiniteQuery({
     ...useRefetchOptions(endpoint),
-    queryKey: [endpoint.path, input],
+    // The ranking and its cursors depend on the viewer's goals.
+    queryKey: [endpoint.path, input, goals],
     queryFn: ({ pageParam }: { pageParam: unknown }) => fetchPage(pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
+}
+
+/** Edits the cached list, because a refetch after each decision would reload every page. */
+export function useRemovePendingApplicant({ openingId, studentId }: ApplicationKey) {
+  const queryClient = useQueryClient();
+  const { path } = listApplicantsEndpoint;
+  const omitApplicant = (page: Page<Applicant>) => ({
+    ...page,
+    items: page.items.filter(({ userId }) => userId !== studentId),
+  });
+  return () => {
+    queryClient.setQueriesData<InfiniteData<Page<Applicant>>>(
+      { queryKey: [path, { openingId, state: 'pending' }] },
+      (data) => data && { ...data, pages: data.pages.map(omitApplicant) },
+    );
+    void queryClient.invalidateQueries({ queryKey: [path], refetchType: 'none' });
+  };
 }
