@@ -15,7 +15,7 @@ import { describe, expect, test } from 'vitest';
 import { createRandom } from '../../dev/seed/random';
 import { backend } from '../support/backend';
 import { connectMembers, getConnection, listNoticeKinds } from '../support/chats';
-import { changeProfile, createMember, getProfile } from '../support/members';
+import { changeProfile, getProfile } from '../support/members';
 import { writeApplicants } from '../support/openingPopulation';
 import {
   acceptApplicant,
