@@ -5,7 +5,6 @@ import type { ApiError } from '@carrel/common/api/endpoint';
 import { cancelMeetupEndpoint, checkInEndpoint } from '@carrel/common/api/meetups';
 import { HOUR_MS, MINUTE_MS } from '@carrel/common/duration';
 import { describe, expect, test } from 'vitest';
-import { LOOPBACK_HOST } from '../../dev/addresses';
 import { addresses } from '../support/addresses';
 import { backend } from '../support/backend';
 import { createAcceptedMeetup, createCheckedInMeetup, getMeetup } from '../support/meetups';
@@ -118,13 +117,10 @@ describe('the guess limit', () => {
 describe('code secrecy', () => {
   /** Reads through the security rules, as a client without the app would. */
   function fetchDocument({ token }: Member, path: string) {
-    const origin = `http://${LOOPBACK_HOST}:${addresses.ports.firestore}`;
-    return fetch(
-      `${origin}/v1/projects/${backend.projectId}/databases/(default)/documents/${path}`,
-      {
-        headers: { authorization: `Bearer ${token}` },
-      },
-    );
+    const projectUrl = `${addresses.firestoreUrl}/v1/projects/${backend.projectId}`;
+    return fetch(`${projectUrl}/databases/(default)/documents/${path}`, {
+      headers: { authorization: `Bearer ${token}` },
+    });
   }
 
   test('the rules open a code to its owner only', async () => {

@@ -13,12 +13,13 @@ test('audit: meetup planner', async ({ openApp }) => {
   });
   await expect(getText(page, 'No listed place is close by')).toBeVisible();
   await auditScreen(page, 'meetup-planner-remote');
+  await getButton(page, 'Ask for their area').click();
+  await expect(getText(page, 'Waiting for them')).toBeVisible();
+  await auditScreen(page, 'meetup-planner-waiting');
   await getButton(page, 'Choose a city').click();
   await auditScreen(page, 'meetup-cities');
   await getField(page, 'Search').fill('krakow');
   await getButton(page, 'Kraków').click();
-  await getButton(page, 'Ask for their area').click();
-  await expect(getText(page, 'Waiting for them')).toBeVisible();
   await auditScreen(page, 'meetup-planner');
   await getButton(page, 'Biblioteka Jagiellońska').click();
   await auditScreen(page, 'meetup-time');

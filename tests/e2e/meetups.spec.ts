@@ -138,8 +138,7 @@ test('the message for a friend has the place but not the partner’s name', asyn
   // Chromium has a share sheet on macOS and Windows, which a test cannot operate.
   await page.evaluate(() => Reflect.deleteProperty(Navigator.prototype, 'share'));
   await getButton(page, 'Tell a friend').click();
-  await expect(getText(page, 'Copied')).toBeVisible();
-  const message = await page.evaluate(() => navigator.clipboard.readText());
-  expect(message).toContain((await getMeetup(meetupId)).venueName);
-  expect(message).not.toContain(bob.realName);
+  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  await expect.poll(readClipboard).toContain((await getMeetup(meetupId)).venueName);
+  expect(await readClipboard()).not.toContain(bob.realName);
 });

@@ -7,7 +7,6 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { ErrorText } from '../../components/ErrorText';
 import { OpenSettingsButton } from '../../components/OpenSettingsButton';
-import { Tag } from '../../components/Tag';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { usePosition } from '../../hooks/usePosition';
 import { layout } from '../../utils/layout';
@@ -25,7 +24,11 @@ function PartnerAreaControl({ connectionId, origin }: OriginBannerProps) {
   if (origin.areaRequestState === 'declined')
     return <AppText variant="detail">{t('meetup.areaDeclined')}</AppText>;
   if (origin.areaRequestState === 'pending')
-    return <Tag icon="time-outline" tone="accent" label={t('common.waiting')} />;
+    return (
+      <AppText variant="detailBold" tone="accent">
+        {t('common.waiting')}
+      </AppText>
+    );
   return (
     <>
       <Chip
@@ -64,9 +67,7 @@ export function OriginBanner({ connectionId, origin }: OriginBannerProps) {
         {(kind === 'none' || kind === 'city') && (
           <Chip icon="locate-outline" label={t('meetup.useLocation')} onPress={selectOwnPosition} />
         )}
-        {!origin.hasPartnerArea && (
-          <PartnerAreaControl connectionId={connectionId} origin={origin} />
-        )}
+        {kind === 'own' && <PartnerAreaControl connectionId={connectionId} origin={origin} />}
         <Chip
           icon="search-outline"
           label={t('meetup.chooseCity')}

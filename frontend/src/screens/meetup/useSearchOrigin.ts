@@ -32,7 +32,6 @@ export function useSearchOrigin(connection: Connection, visibleArea: Position | 
   const partnerArea = visibleArea ?? areaRequest?.area ?? null;
   return {
     ...resolveOrigin(cityName, ownPosition, partnerArea),
-    hasPartnerArea: partnerArea !== null,
     areaRequestState: areaRequest?.state,
     cityName,
     setCityName,
