@@ -2,20 +2,18 @@ import { cancelBookingEndpoint } from '@carrel/common/api/officeHours';
 import { MINUTE_MS } from '@carrel/common/duration';
 import { EARLY_CALL_MINUTES, isBookingDue, type Booking } from '@carrel/common/entities/booking';
 import type { Connection } from '@carrel/common/entities/connection';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
+import { AddToCalendarButton } from '../../components/AddToCalendarButton';
 import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Dialog } from '../../components/Dialog';
-import { ErrorText } from '../../components/ErrorText';
 import { PersonRow } from '../../components/PersonRow';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
 import { usePartner } from '../../hooks/usePartner';
-import { addToCalendar } from '../../services/calendar';
 import { joinDetails } from '../../utils/formatters';
 import { CallDialog } from '../call/CallDialog';
 
@@ -32,7 +30,6 @@ export function BookingDialog({ booking, connection, onClose }: BookingDialogPro
   const isDue = isBookingDue(booking, useNow());
   const [step, setStep] = useState<'details' | 'call' | 'cancel'>('details');
   const cancel = useEndpointMutation(cancelBookingEndpoint, { onSuccess: onClose });
-  const calendarExport = useMutation({ mutationFn: addToCalendar });
 
   const { startsAt, endsAt } = booking;
   const title = t('officeHours.title');
@@ -71,16 +68,7 @@ export function BookingDialog({ booking, connection, onClose }: BookingDialogPro
           message={t('officeHours.callOpens', { total: EARLY_CALL_MINUTES })}
         />
       )}
-      <ErrorText error={calendarExport.error} />
-      <ActionButton
-        variant="quiet"
-        icon="calendar-outline"
-        label={t('calendar.add')}
-        isBusy={calendarExport.isPending}
-        onPress={() =>
-          calendarExport.mutate({ title: joinDetails([title, name]), startsAt, endsAt })
-        }
-      />
+      <AddToCalendarButton event={{ title: joinDetails([title, name]), startsAt, endsAt }} />
       <ActionButton
         variant="danger"
         label={t('officeHours.cancelBooking')}
