@@ -5,6 +5,9 @@ import { createMemberWithXp, grantAwards } from '../support/progress';
 import { getButton, getText, openTab, signIn, typeAndSend } from './support/actions';
 import { expect, test } from './support/fixtures';
 
+// Members start with some XP, because a listener on the emulator can miss a document's creation
+// while another listener is attaching.
+
 /** Samples the banner on every frame, since it can come and go between two polls of a slow test. */
 async function recordCelebrations(page: Page) {
   const samples = await page.evaluateHandle(() => {
@@ -29,11 +32,12 @@ async function recordCelebrations(page: Page) {
 
 test('a first message adds XP to the Progress screen', async ({ openApp }) => {
   const { alice, connectionId } = await createChat();
+  await grantAwards(alice, 'coachSession');
   const page = await openApp(alice, `/chat/${connectionId}`);
   await typeAndSend(page, 'Hello');
   await getButton(page, 'Back').click();
   await getButton(page, 'Level 1').click();
-  await expect(getText(page, '45 XP to the next level')).toBeVisible();
+  await expect(getText(page, '35 XP to the next level')).toBeVisible();
 });
 
 test('only what is earned after start-up is celebrated', async ({ openDevice }) => {
@@ -59,9 +63,9 @@ for (const { title, sampleName, expected } of [
   },
 ] as const) {
   test(title, async ({ openApp }) => {
-    const member = await createMember();
+    const member = await createMemberWithXp(10);
     const page = await openApp(member, '/progress', { reducedMotion: 'reduce' });
-    await expect(getText(page, '50 XP to the next level')).toBeVisible();
+    await expect(getText(page, '40 XP to the next level')).toBeVisible();
     const getSamples = await recordCelebrations(page);
     await grantAwards(member, 'call');
     await expect.poll(() => getSamples('text')).toHaveLength(2);
