@@ -19,6 +19,7 @@ import {
   fileReport,
   WARNING,
 } from '../support/moderation';
+import { ANSWER, createApplication, createOpening } from '../support/openings';
 
 const NO_ABOUT_TEXT = { about: '' };
 
@@ -106,6 +107,35 @@ describe('evidence', () => {
     const [reporter, target] = await Promise.all([createMember(), createMember(NO_ABOUT_TEXT)]);
     await reporter.call(requestConnectionEndpoint, { userId: target.userId, note: 'A threat' });
     expect(await getEvidence(await fileReport(reporter, target))).toEqual([]);
+  });
+});
+
+describe('evidence from an opening', () => {
+  test("holds the text of the target's opening", async () => {
+    const opening = { title: 'Title', description: 'Description', questions: ['Question?'] };
+    const { professor, openingId } = await createOpening(opening);
+    const reportId = await fileReport(await createMember(), professor, { openingId });
+    expect((await getEvidence(reportId))[0]).toMatchObject({
+      kind: 'opening',
+      text: 'Title\n\nDescription\n\nQuestion?',
+    });
+  });
+
+  test("holds the target's answers to the reporter's opening", async () => {
+    const { professor, student, openingId } = await createApplication(
+      { questions: ['Question?'] },
+      NO_ABOUT_TEXT,
+    );
+    expect(await getEvidence(await fileReport(professor, student, { openingId }))).toMatchObject([
+      { text: 'Question?', isByTarget: false },
+      { text: ANSWER, isByTarget: true },
+    ]);
+  });
+
+  test("excludes the target's answers to someone else's opening", async () => {
+    const { student, openingId } = await createApplication({}, NO_ABOUT_TEXT);
+    const reportId = await fileReport(await createMember(), student, { openingId });
+    expect(await getEvidence(reportId)).toEqual([]);
   });
 });
 

@@ -73,7 +73,7 @@ export async function createReport(context: BackendContext, reporter: Profile, i
     state: 'open',
     action: null,
     ...parties,
-    evidence: await collectEvidence(target, connection, input),
+    evidence: await collectEvidence({ reporter, target, connection }, input),
     createdAt: now,
     sortKey: `${getPriority({ reason, ...parties })}_${createSortKey(now, reference.id)}`,
     expiresAt: null,

@@ -38,6 +38,7 @@ function Viewfinder({ onCapture, onMountError }: ViewfinderProps) {
     <>
       <View style={layout.fill}>
         <CameraView
+          ref={cameraRef}
           facing="back"
           onCameraReady={() => setIsReady(true)}
           onMountError={onMountError}
