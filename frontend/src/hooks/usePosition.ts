@@ -17,12 +17,11 @@ const POSITION_INTERVAL_MS = 30 * SECOND_MS;
 export function usePosition({ isEnabled = true } = {}) {
   const queryClient = useQueryClient();
   // Always stale, so that it is read again on the return from Settings.
-  const permissionQuery = useQuery({
+  const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: getLocationPermission,
     staleTime: 0,
   });
-  const permission = permissionQuery.isError ? 'denied' : permissionQuery.data;
   const isGranted = permission === 'granted';
   const positionQuery = useQuery({
     queryKey: ['position'],
@@ -34,6 +33,7 @@ export function usePosition({ isEnabled = true } = {}) {
 
   async function requestPermission(): Promise<LocationPermission> {
     const result = await requestLocationPermission();
+    await queryClient.cancelQueries({ queryKey: PERMISSION_QUERY_KEY });
     queryClient.setQueryData(PERMISSION_QUERY_KEY, result);
     return result;
   }
@@ -44,7 +44,7 @@ export function usePosition({ isEnabled = true } = {}) {
     requestPermission,
     position: (isGranted && positionQuery.data) || null,
     /** True when permission is granted but the last attempt failed, as with location turned off. */
-    isUnavailable: isGranted && positionQuery.isError,
+    isUnavailable: isGranted && positionQuery.errorUpdatedAt > positionQuery.dataUpdatedAt,
     refreshPosition: () => void positionQuery.refetch(),
   };
 }

@@ -18,12 +18,20 @@ const POSITION_OPTIONS = {
   timeout: 20_000,
 };
 
-export async function getLocationPermission(): Promise<LocationPermission> {
-  return (await getForegroundPermissionsAsync()).status;
+/** The check throws in a browser without the Permissions API, which counts as a refusal. */
+function toPermission(response: Promise<{ status: LocationPermission }>) {
+  return response.then(
+    ({ status }) => status,
+    (): LocationPermission => 'denied',
+  );
 }
 
-export async function requestLocationPermission(): Promise<LocationPermission> {
-  return (await requestForegroundPermissionsAsync()).status;
+export function getLocationPermission(): Promise<LocationPermission> {
+  return toPermission(getForegroundPermissionsAsync());
+}
+
+export function requestLocationPermission(): Promise<LocationPermission> {
+  return toPermission(requestForegroundPermissionsAsync());
 }
 
 export async function getCurrentPosition(): Promise<Position> {
