@@ -9,14 +9,12 @@ import { getProfiles } from './profiles';
 const PAGE_SIZE = 30;
 
 /** The queries that together cover whom `viewer` may see; `canSee` has the final word. */
-function listMemberQueries(viewer: Profile, request: UniversityMembersRequest, now: Date) {
+function listMemberQueries(viewer: Profile, role: UniversityMembersRequest['role'], now: Date) {
   const members = getProfiles()
     .where('universityId', '==', viewer.universityId)
     .where('status', '==', 'active')
     // The implicit order is by `adultFrom`, which would rank people by birth year.
-    .orderBy('userId')
-    .startAfter(request.afterUserId ?? '');
-  const { role } = request;
+    .orderBy('userId');
   const membersInRole = role === 'everyone' ? members : members.where('role', '==', role);
   if (isAdult(viewer, now)) return [membersInRole.where('adultFrom', '<=', now)];
 
@@ -30,7 +28,7 @@ function listMemberQueries(viewer: Profile, request: UniversityMembersRequest, n
 
 export async function listUniversityMembers(
   viewer: Profile,
-  request: UniversityMembersRequest,
+  { role, afterUserId = '' }: UniversityMembersRequest,
   now: Date,
 ) {
   if (viewer.universityId === null) return { cards: [], hasMore: false };
@@ -38,7 +36,9 @@ export async function listUniversityMembers(
   // Room for the blocked people, the viewer, and one profile that shows there is another page.
   const limit = PAGE_SIZE + blockedIds.size + 2;
   const results = await Promise.all(
-    listMemberQueries(viewer, request, now).map((query) => readQuery(query.limit(limit))),
+    listMemberQueries(viewer, role, now).map((query) =>
+      readQuery(query.startAfter(afterUserId).limit(limit)),
+    ),
   );
   const profiles = results
     .flat()
