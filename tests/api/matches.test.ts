@@ -1,5 +1,4 @@
-import { deleteQueryResults } from '@carrel/backend/models/database';
-import { getGoalVectors } from '@carrel/backend/models/goalVectors';
+import { deleteGoalVector, getGoalVectors } from '@carrel/backend/models/goalVectors';
 import { getSkipLists } from '@carrel/backend/models/skips';
 import { blockUserEndpoint } from '@carrel/common/api/blocks';
 import { requestConnectionEndpoint } from '@carrel/common/api/connections';
@@ -24,7 +23,9 @@ async function listMatchIds(viewer: Member, filter = 'everyone') {
   );
 }
 
-beforeEach(() => deleteQueryResults(getGoalVectors()));
+beforeEach(async () => {
+  for (const { id } of await getGoalVectors().listDocuments()) await deleteGoalVector(id);
+});
 
 test('two students at different universities who share a goal find each other', async () => {
   const first = await createMember({ goals: ['music', 'calculus'] });

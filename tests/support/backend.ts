@@ -17,6 +17,7 @@ import { configureAdminSdk, getBackendVariables } from '../../dev/runner/environ
 import { addresses } from './addresses';
 
 export const ROUTES = FEATURES.flatMap((feature) => feature.routes ?? []);
+export const ENDPOINTS = ROUTES.flatMap((route) => route.endpoint ?? []);
 
 /** The real routes, in this process, on the emulators, with a settable clock and recorded side effects. */
 class TestBackend {
@@ -27,6 +28,8 @@ class TestBackend {
   pushChannel = new MemoryPushChannel();
   /** Tests may replace any dependency; `reset` restores the defaults. */
   dependencies = this.createDependencies();
+  /** Wraps each route handler, for tests and benchmarks that observe requests. */
+  interceptRequest = (_request: express.Request, handle: () => Promise<void>) => handle();
   private clockOffsetMs = 0;
 
   /** By default each process gets a project of its own, with no data and no triggers. */
@@ -39,10 +42,15 @@ class TestBackend {
       strict: false,
       verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
     });
+    const routes = ROUTES.map((route) => ({
+      ...route,
+      handle: (context, request, response) =>
+        this.interceptRequest(request, () => route.handle(context, request, response)),
+    }));
     const server = express()
       .use(
         parseBody,
-        createApi(ROUTES, () => this.getContext()),
+        createApi(routes, () => this.getContext()),
       )
       .listen(0, LOOPBACK_HOST)
       .unref();

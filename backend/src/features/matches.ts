@@ -1,4 +1,4 @@
-import { getGoalVectors } from '../models/goalVectors';
+import { deleteGoalVector } from '../models/goalVectors';
 import { getSkipLists, removeFromSkipLists } from '../models/skips';
 import { defineDocumentSource } from '../personalData/source';
 import { matchRoutes } from '../routes/matches';
@@ -17,6 +17,6 @@ export const matchesFeature: Feature = {
   personalData: [
     defineDocumentSource('skips', (userId) => getSkipLists().doc(userId)),
     { name: 'skipsByOthers', purgeData: removeFromSkipLists },
-    { name: 'goalVector', purgeData: (userId) => getGoalVectors().doc(userId).delete() },
+    { name: 'goalVector', purgeData: deleteGoalVector },
   ],
 };

@@ -15,7 +15,7 @@ function getCombinationKeys({ goals, expertise }: GoalOwner, size: number): stri
 }
 
 /** Index keys from the closest overlap to the loosest: goal combinations by size, then fields. */
-export function getGoalKeyTiers(person: GoalOwner, combinationSizes = [3, 2, 1]): string[][] {
+export function getGoalKeyTiers(person: GoalOwner, combinationSizes = [2, 1]): string[][] {
   const fieldKeys = getAllGoals(person).map((goal) => `field:${FIELD_BY_GOAL[goal]}`);
   return [
     ...combinationSizes.map((size) => getCombinationKeys(person, size)),

@@ -1,26 +1,20 @@
 import type { Profile } from '@carrel/common/entities/profile';
 import { FIELD_BY_GOAL, getAllGoals } from '@carrel/common/goals';
-import { getInactiveFrom, isSuggestible } from '@carrel/common/rules/availability';
-import {
-  getScoreBreakdown,
-  getSimilarity,
-  getTotalScore,
-  type MatchTraits,
-} from '@carrel/common/rules/matchScore';
-import { getAudiences, type AgeGroup } from '@carrel/common/rules/visibility';
+import { getInactiveFrom } from '@carrel/common/rules/availability';
+import { getScoreBreakdown, getSimilarity, getTotalScore } from '@carrel/common/rules/matchScore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { BackendContext } from '../context';
 import { getCollection, readDocument, readDocuments, runTransaction } from './database';
-import { getGoalKeyTiers } from './goalKeys';
+import { getBucket, getBucketIds, toIndexEntry, type IndexEntry } from './goalIndex';
 import { findProfile } from './profiles';
 
-/** `goalVectors/{userId}`: a profile's embedding, and the fields that candidate queries filter on. */
-export interface GoalVector extends MatchTraits {
-  userId: string;
-  goalKeys: string[];
-  isSuggestedTo: Record<AgeGroup, boolean>;
-  /** When the passing of time alone changes `isSuggestedTo`. */
+/** `goalVectors/{userId}`: a profile's embedding, and the record of its entries in the goal index. */
+export interface GoalVector {
+  entry: IndexEntry;
+  bucketIds: string[];
+  /** When the passing of time alone changes `bucketIds`. */
   staleAt: Date | null;
   modelName: string;
   textHash: string;
@@ -50,22 +44,45 @@ export function getIndexFields(
   { model, now }: BackendContext,
   profile: Profile,
 ): Omit<GoalVector, 'embedding'> {
-  const { userId, role, universityId, language } = profile;
-  const audiences = isSuggestible(profile, now) ? getAudiences(profile, now) : [];
   const futureTimes = [profile.adultFrom, getInactiveFrom(profile)]
     .filter((date) => date > now)
     .map(Number);
   return {
-    userId,
-    role,
-    universityId,
-    language,
-    goalKeys: getGoalKeyTiers(profile).flat(),
-    isSuggestedTo: { adult: audiences.includes('adult'), minor: audiences.includes('minor') },
+    entry: toIndexEntry(profile),
+    bucketIds: getBucketIds(profile, now),
     staleAt: futureTimes.length > 0 ? new Date(Math.min(...futureTimes)) : null,
     modelName: model.embeddingModelName,
     textHash: createHash('sha256').update(getEmbeddingText(profile)).digest('hex'),
   };
+}
+
+/** Replaces the person's vector and index entries; null removes them. */
+async function replaceGoalVector(
+  transaction: Transaction,
+  userId: string,
+  goalVector: GoalVector | null,
+) {
+  const reference = getGoalVectors().doc(userId);
+  const stored = await readDocument(reference, transaction);
+  for (const bucketId of stored?.bucketIds ?? []) {
+    if (!goalVector?.bucketIds.includes(bucketId))
+      transaction.delete(getBucket(bucketId).doc(userId));
+  }
+  if (!goalVector) {
+    transaction.delete(reference);
+    return;
+  }
+  transaction.set(reference, goalVector);
+  for (const bucketId of goalVector.bucketIds)
+    transaction.set(getBucket(bucketId).doc(userId), goalVector.entry);
+}
+
+export function deleteGoalVector(userId: string): Promise<void> {
+  return runTransaction((transaction) => replaceGoalVector(transaction, userId, null));
+}
+
+export function findGoalVectors(userIds: string[]): Promise<GoalVector[]> {
+  return readDocuments(userIds.map((userId) => getGoalVectors().doc(userId)));
 }
 
 /** Brings the stored vector up to date with `profile`. Calls the model only if its text changed. */
@@ -73,10 +90,9 @@ export async function syncGoalVector(
   context: BackendContext,
   profile: Profile,
 ): Promise<GoalVector | null> {
-  const reference = getGoalVectors().doc(profile.userId);
-  const stored = await readDocument(reference);
+  const stored = await readDocument(getGoalVectors().doc(profile.userId));
   if (profile.status !== 'active' || getAllGoals(profile).length === 0) {
-    if (stored) await reference.delete();
+    if (stored) await deleteGoalVector(profile.userId);
     return null;
   }
   const fields = getIndexFields(context, profile);
@@ -90,14 +106,13 @@ export async function syncGoalVector(
     // If the profile changed during the model call, the job for that change writes instead.
     const latest = await findProfile(profile.userId, transaction);
     if (latest && isDeepStrictEqual(getIndexFields(context, latest), fields))
-      transaction.set(reference, goalVector);
+      await replaceGoalVector(transaction, profile.userId, goalVector);
   });
   return goalVector;
 }
 
 export async function getStoredMatchScore(first: Profile, second: Profile): Promise<number> {
-  const references = [first, second].map(({ userId }) => getGoalVectors().doc(userId));
-  const [firstVector, secondVector] = await readDocuments(references);
+  const [firstVector, secondVector] = await findGoalVectors([first.userId, second.userId]);
   const similarity =
     firstVector && secondVector && firstVector.modelName === secondVector.modelName
       ? getSimilarity(

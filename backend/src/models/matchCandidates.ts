@@ -1,92 +1,97 @@
 import type { MatchFilter } from '@carrel/common/api/matches';
 import type { Profile } from '@carrel/common/entities/profile';
-import type { MemberRole } from '@carrel/common/entities/user';
-import { getAllGoals } from '@carrel/common/goals';
-import type { Language } from '@carrel/common/languages';
+import { getAllGoals, getSharedGoals } from '@carrel/common/goals';
+import { MAX_MATCH_COUNT } from '@carrel/common/limits';
+import { getScoreBreakdown, getTotalScore } from '@carrel/common/rules/matchScore';
+import { getAgeGroup } from '@carrel/common/rules/visibility';
+import {
+  getBucketId,
+  toIndexEntry,
+  type BucketQuery,
+  type IndexEntry,
+  type RoleGroup,
+} from './goalIndex';
 import { getGoalKeyTiers } from './goalKeys';
-import type { GoalVector } from './goalVectors';
 
-// Firestore allows 30 disjunctions per query, and a query can list two roles.
-const MAX_KEYS_PER_QUERY = 15;
-const PREFERRED_QUOTA = 40;
-const SECONDARY_QUOTA = 10;
-const UNIVERSITY_QUOTA = 15;
+// Index entries to read per tier. Complementary roles score 20 more, so they get the larger share.
+const PRIMARY_QUOTA = 80;
+const SECONDARY_QUOTA = 20;
+const DIRECTIONS = ['asc', 'desc'] as const;
 
-export const CANDIDATE_FIELDS = [
-  'userId',
-  'role',
-  'universityId',
-  'language',
-  'embedding',
-] as const;
-
-export type Candidate = Pick<GoalVector, (typeof CANDIDATE_FIELDS)[number]>;
-
-export interface CandidateQuery {
-  roles: MemberRole[];
-  goalKeys: string[];
-  language?: Language;
-  universityId?: string;
-  limit: number;
+interface CandidateSearch {
+  viewer: Profile;
+  filter: MatchFilter;
+  excludedIds: Set<string>;
+  now: Date;
+  readBucket: (query: BucketQuery) => Promise<IndexEntry[]>;
 }
 
-type RunQuery = (query: CandidateQuery) => Promise<Candidate[]>;
-
-function removeDuplicates(candidates: Candidate[]): Candidate[] {
-  return [...new Map(candidates.map((candidate) => [candidate.userId, candidate])).values()];
-}
-
-/** Queries ever looser goal overlaps until `query.limit` candidates are found. */
-async function collectByOverlap(
-  viewer: Profile,
-  query: Omit<CandidateQuery, 'goalKeys'>,
-  runQuery: RunQuery,
+/** Keeps paging past excluded people, so that exclusions never exhaust the sample. */
+async function readEligibleEntries(
+  { excludedIds, readBucket }: CandidateSearch,
+  query: BucketQuery,
 ) {
-  let candidates: Candidate[] = [];
-  for (const keys of getGoalKeyTiers(viewer)) {
-    if (keys.length === 0) continue;
-    const tierCandidates = await runQuery({
-      ...query,
-      goalKeys: keys.slice(0, MAX_KEYS_PER_QUERY),
-    });
-    candidates = removeDuplicates([...candidates, ...tierCandidates]);
-    // Half a quota of closer matches already outranks what the next tier would add.
-    if (candidates.length >= Math.max(query.limit / 2, SECONDARY_QUOTA)) break;
+  const eligibleEntries: IndexEntry[] = [];
+  let pageQuery = query;
+  while (eligibleEntries.length < query.limit) {
+    const page = await readBucket(pageQuery);
+    eligibleEntries.push(...page.filter(({ userId }) => !excludedIds.has(userId)));
+    const lastEntry = page[pageQuery.limit - 1];
+    if (!lastEntry) break;
+    pageQuery = { ...query, afterSortKey: lastEntry.sortKey, limit: 2 * pageQuery.limit };
   }
-  return candidates;
+  return eligibleEntries;
 }
 
-async function collectForRoles(
-  viewer: Profile,
-  roles: MemberRole[],
+/** Reads outwards from the viewer's own sort key, so different viewers sample different people. */
+async function sampleBuckets(
+  search: CandidateSearch,
+  goalKeys: string[],
+  roleGroup: RoleGroup,
   quota: number,
-  runQuery: RunQuery,
 ) {
-  const { language, universityId } = viewer;
-  const groups = await Promise.all([
-    collectByOverlap(viewer, { roles, language, limit: quota }, runQuery),
-    collectByOverlap(viewer, { roles, limit: Math.max(quota / 2, SECONDARY_QUOTA) }, runQuery),
-    universityId
-      ? runQuery({ roles, universityId, goalKeys: getAllGoals(viewer), limit: UNIVERSITY_QUOTA })
-      : [],
-  ]);
-  return groups.flat();
+  const { viewer, filter, now } = search;
+  const queries = goalKeys.flatMap((goalKey) =>
+    DIRECTIONS.map((direction) => ({
+      bucketId: getBucketId(getAgeGroup(viewer, now), roleGroup, goalKey),
+      direction,
+      afterSortKey: toIndexEntry(viewer).sortKey,
+      limit: Math.max(1, Math.floor(quota / (goalKeys.length * DIRECTIONS.length))),
+    })),
+  );
+  return (await Promise.all(queries.map((query) => readEligibleEntries(search, query)))).flat();
 }
 
-/** A bounded sample that follows each term of the score: goals, role, university and language. */
-export async function collectCandidates(viewer: Profile, filter: MatchFilter, runQuery: RunQuery) {
-  if (filter !== 'everyone') {
-    return removeDuplicates(await collectForRoles(viewer, [filter], PREFERRED_QUOTA, runQuery));
+function getRoleQuotas({ viewer, filter }: CandidateSearch): [RoleGroup, number][] {
+  if (filter !== 'everyone') return [[filter, PRIMARY_QUOTA]];
+  return [
+    [viewer.role === 'student' ? 'adviser' : 'student', PRIMARY_QUOTA],
+    [viewer.role, SECONDARY_QUOTA],
+  ];
+}
+
+/** The score formula, with the overlap of goals in place of the embeddings' similarity. */
+function estimateScore(viewer: Profile, entry: IndexEntry): number {
+  const overlap =
+    getSharedGoals(viewer, entry).length /
+    Math.sqrt(getAllGoals(viewer).length * getAllGoals(entry).length);
+  return getTotalScore(getScoreBreakdown(viewer, entry, overlap));
+}
+
+/** Returns a bounded sample of user ids, the most promising first. */
+export async function findCandidateIds(search: CandidateSearch): Promise<string[]> {
+  const estimatesByUserId = new Map<string, number>();
+  for (const goalKeys of getGoalKeyTiers(search.viewer)) {
+    const samples = await Promise.all(
+      getRoleQuotas(search).map(([roleGroup, quota]) =>
+        sampleBuckets(search, goalKeys, roleGroup, quota),
+      ),
+    );
+    for (const entry of samples.flat())
+      estimatesByUserId.set(entry.userId, estimateScore(search.viewer, entry));
+    if (estimatesByUserId.size >= 2 * MAX_MATCH_COUNT) break;
   }
-  const isStudent = viewer.role === 'student';
-  const groups = await Promise.all([
-    collectForRoles(viewer, ['student'], isStudent ? SECONDARY_QUOTA : PREFERRED_QUOTA, runQuery),
-    collectForRoles(
-      viewer,
-      ['mentor', 'professor'],
-      isStudent ? PREFERRED_QUOTA : SECONDARY_QUOTA,
-      runQuery,
-    ),
-  ]);
-  return removeDuplicates(groups.flat());
+  return [...estimatesByUserId]
+    .sort(([, first], [, second]) => second - first)
+    .map(([userId]) => userId);
 }

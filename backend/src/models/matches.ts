@@ -7,21 +7,23 @@ import { getScoreBreakdown, getSimilarity, getTotalScore } from '@carrel/common/
 import { canSee } from '@carrel/common/rules/visibility';
 import type { BackendContext } from '../context';
 import { getBlockedIds } from './blocks';
-import { createPageReader, runCandidateQuery } from './candidateQueries';
 import { queryConnectionsOf } from './connections';
 import { readQuery } from './database';
-import { decodeEmbedding, syncGoalVector } from './goalVectors';
-import { collectCandidates, type Candidate } from './matchCandidates';
+import { readBucket } from './goalIndex';
+import { decodeEmbedding, findGoalVectors, syncGoalVector, type GoalVector } from './goalVectors';
+import { findCandidateIds } from './matchCandidates';
 import { findProfiles, updateProfile } from './profiles';
 import { getSkippedIds } from './skips';
 
-export function rankCandidates(viewer: Candidate, candidates: Candidate[]) {
+export const SCORED_CANDIDATE_COUNT = 30;
+
+export function rankCandidates(viewer: GoalVector, candidates: GoalVector[]) {
   const viewerEmbedding = decodeEmbedding(viewer.embedding);
   return candidates
     .map((candidate) => {
       const similarity = getSimilarity(viewerEmbedding, decodeEmbedding(candidate.embedding));
-      const breakdown = getScoreBreakdown(viewer, candidate, similarity);
-      return { userId: candidate.userId, breakdown, score: getTotalScore(breakdown) };
+      const breakdown = getScoreBreakdown(viewer.entry, candidate.entry, similarity);
+      return { userId: candidate.entry.userId, breakdown, score: getTotalScore(breakdown) };
     })
     .sort((first, second) => second.score - first.score);
 }
@@ -49,11 +51,10 @@ export async function listMatches(
   if (!viewerVector) return [];
 
   const connectedIds = connections.flatMap((connection) => connection.memberIds);
-  const excludedIds = new Set([...skippedIds, ...blockedIds, ...connectedIds]);
-  const readPage = createPageReader(context, viewer);
-  const candidates = await collectCandidates(viewer, filter, (query) =>
-    runCandidateQuery(query, { viewerId, excludedIds, readPage }),
-  );
+  const excludedIds = new Set([viewerId, ...skippedIds, ...blockedIds, ...connectedIds]);
+  const candidateIds = await findCandidateIds({ viewer, filter, excludedIds, now, readBucket });
+  const vectors = await findGoalVectors(candidateIds.slice(0, SCORED_CANDIDATE_COUNT));
+  const candidates = vectors.filter(({ modelName }) => modelName === viewerVector.modelName);
 
   // The index lags behind profiles, so each winner is checked against its current profile.
   const ranking = rankCandidates(viewerVector, candidates);
