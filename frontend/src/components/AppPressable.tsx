@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { getSpaceKeyProps } from '../utils/spaceKey';
 import { MIN_TARGET_SIZE } from '../utils/theme';
 
 export interface AppPressableProps extends Omit<
@@ -32,6 +33,7 @@ export function AppPressable({
   return (
     <Pressable
       {...props}
+      {...(!isDisabled && getSpaceKeyProps(role, onPress))}
       role={role}
       aria-label={label}
       disabled={isDisabled}
