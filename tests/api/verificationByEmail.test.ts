@@ -10,9 +10,13 @@ import { DAY_MS, MINUTE_MS } from '@carrel/common/duration';
 import { describe, expect, test } from 'vitest';
 import { backend } from '../support/backend';
 import { createMember, getProfile, VERIFIED, type Member } from '../support/members';
-import { createUniversityAddress, requestEmailCode, verifyByEmail } from '../support/verification';
+import {
+  createUniversityAddress,
+  EMAIL_VERIFIED,
+  requestEmailCode,
+  verifyByEmail,
+} from '../support/verification';
 
-const EMAIL_VERIFIED = { verification: 'verified', verificationMethod: 'email' };
 const CODE_EXPIRED = { code: 'email_code_expired' };
 const RATE_LIMITED = { code: 'rate_limited' };
 

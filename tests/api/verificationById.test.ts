@@ -31,13 +31,13 @@ import {
 import { BAN, createModerator, listAuditActions } from '../support/moderation';
 import {
   APPROVAL,
+  EMAIL_VERIFIED,
   REJECTION,
   reviewId,
   submitIdPhoto,
   verifyByEmail,
 } from '../support/verification';
 
-const EMAIL_VERIFIED = { verification: 'verified', verificationMethod: 'email' } as const;
 const NOT_FOUND = { code: 'not_found' };
 const OUTDATED = { code: 'review_outdated' };
 const NEW_NAME = { realName: 'Someone Else' };

@@ -13,6 +13,7 @@ import sharp from 'sharp';
 import { backend } from './backend';
 import type { Member } from './members';
 
+export const EMAIL_VERIFIED = { verification: 'verified', verificationMethod: 'email' } as const;
 export const APPROVAL = { action: 'approve' } as const;
 export const REJECTION = { action: 'reject', reason: 'unreadable', note: 'Too dark.' } as const;
 

@@ -25,7 +25,8 @@ const ICONS_BY_ACTION: Record<ModeratorAction, { name: IconName; tone: Tone }> =
 export function AuditEntryRow({ entry }: { entry: AuditEntryView }) {
   const { t } = useTranslation();
   const { formatDate } = useLanguage();
-  const { action, subject, moderator, reason, note, createdAt } = entry;
+  const { action, subject, moderator, reason, note } = entry;
+  const date = new Date(entry.createdAt);
   return (
     <View style={styles.row}>
       <Icon {...ICONS_BY_ACTION[action]} size={22} />
@@ -37,11 +38,12 @@ export function AuditEntryRow({ entry }: { entry: AuditEntryView }) {
           source={[
             reason && t(`reportReasons.${reason}`),
             moderator && t('moderation.decidedBy', { name: moderator.pseudonym }),
-            formatDate(new Date(createdAt), 'date'),
-            formatDate(new Date(createdAt), 'time'),
           ]}
           text={note}
         />
+        <AppText variant="caption" tone="muted">
+          {joinDetails([formatDate(date, 'date'), formatDate(date, 'time')])}
+        </AppText>
       </View>
     </View>
   );

@@ -1,5 +1,7 @@
 import { MAX_REPORTED_MESSAGE_COUNT } from '@carrel/common/api/reports';
 import type { Connection } from '@carrel/common/entities/connection';
+import type { Message } from '@carrel/common/entities/message';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppPressable } from '../../components/AppPressable';
@@ -15,6 +17,41 @@ import { layout } from '../../utils/layout';
 import { useMessages } from '../chat/useMessages';
 import { Quotation } from './Quotation';
 
+const COLLAPSED_MESSAGE_COUNT = 5;
+
+interface MessageCheckboxProps {
+  message: Message;
+  senderName: string;
+  isSelected: boolean;
+  isLimitReached: boolean;
+  onToggle: () => void;
+}
+
+function MessageCheckbox(props: MessageCheckboxProps) {
+  const { message, senderName, isSelected, isLimitReached, onToggle } = props;
+  const { formatDate } = useLanguage();
+  return (
+    <AppPressable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={joinDetails([senderName, message.body])}
+      isDisabled={isLimitReached && !isSelected}
+      onPress={onToggle}
+      style={layout.row}
+    >
+      <Quotation
+        source={[senderName, formatDate(message.sentAt, 'dateTime')]}
+        text={message.body}
+        style={layout.fill}
+      />
+      <Icon
+        name={isSelected ? 'checkbox' : 'square-outline'}
+        tone={isSelected ? 'accent' : 'muted'}
+      />
+    </AppPressable>
+  );
+}
+
 interface MessagePickerProps {
   connection: Connection;
   selectedIds: string[];
@@ -24,55 +61,45 @@ interface MessagePickerProps {
 /** The chat's text messages as checkboxes, newest first. */
 export function MessagePicker({ connection, selectedIds, onChange }: MessagePickerProps) {
   const { t } = useTranslation();
-  const { formatDate, formatFraction } = useLanguage();
+  const { formatFraction } = useLanguage();
   const partner = usePartner(connection);
   const thread = useMessages(connection.id);
+  const [isExpanded, setIsExpanded] = useState(false);
   const messages = thread.messages
     .filter(({ kind, status, body }) => kind === 'text' && status === 'sent' && body !== '')
     .reverse();
+  const shownMessages = isExpanded ? messages : messages.slice(0, COLLAPSED_MESSAGE_COUNT);
+  const hasHiddenMessages = shownMessages.length < messages.length;
+
+  function toggleMessage(messageId: string) {
+    const otherIds = selectedIds.filter((id) => id !== messageId);
+    onChange(selectedIds.includes(messageId) ? otherIds : [...otherIds, messageId]);
+  }
+
+  function showMoreMessages() {
+    setIsExpanded(true);
+    if (!hasHiddenMessages) thread.loadOlderMessages();
+  }
+
   if (thread.isLoading) return <LoadingState />;
   if (messages.length === 0 && !thread.hasOlderMessages) return null;
-
   const selectionCount = formatFraction(selectedIds.length, MAX_REPORTED_MESSAGE_COUNT);
   return (
     <Section caption={joinDetails([t('report.messages'), selectionCount])}>
       <Card>
-        {messages.map(({ id, senderId, body, sentAt }) => {
-          const isSelected = selectedIds.includes(id);
-          const senderName = senderId === partner.userId ? partner.name : t('tabs.You');
-          return (
-            <AppPressable
-              key={id}
-              role="checkbox"
-              aria-checked={isSelected}
-              label={joinDetails([senderName, body])}
-              isDisabled={!isSelected && selectedIds.length >= MAX_REPORTED_MESSAGE_COUNT}
-              onPress={() =>
-                onChange(
-                  isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-                )
-              }
-              style={layout.row}
-            >
-              <Quotation
-                source={[senderName, formatDate(sentAt, 'dateTime')]}
-                text={body}
-                style={layout.fill}
-              />
-              <Icon
-                name={isSelected ? 'checkbox' : 'square-outline'}
-                tone={isSelected ? 'accent' : 'muted'}
-              />
-            </AppPressable>
-          );
-        })}
-        <ErrorText error={thread.olderPageError} />
-        {thread.hasOlderMessages && (
-          <ActionButton
-            variant="quiet"
-            label={t('common.showMore')}
-            onPress={thread.loadOlderMessages}
+        {shownMessages.map((message) => (
+          <MessageCheckbox
+            key={message.id}
+            message={message}
+            senderName={message.senderId === partner.userId ? partner.name : t('tabs.You')}
+            isSelected={selectedIds.includes(message.id)}
+            isLimitReached={selectedIds.length >= MAX_REPORTED_MESSAGE_COUNT}
+            onToggle={() => toggleMessage(message.id)}
           />
+        ))}
+        <ErrorText error={thread.olderPageError} />
+        {(hasHiddenMessages || thread.hasOlderMessages) && (
+          <ActionButton variant="quiet" label={t('common.showMore')} onPress={showMoreMessages} />
         )}
       </Card>
     </Section>

@@ -71,13 +71,6 @@ export function ReportScreen() {
           onChange={shouldBlock.onChange}
         />
       </RowGroup>
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('common.optionalNote')}
-        characterLimit={MAX_CASE_NOTE_LENGTH}
-        multiline
-      />
       {connection && (
         <MessagePicker
           connection={connection}
@@ -85,6 +78,13 @@ export function ReportScreen() {
           onChange={messageIds.onChange}
         />
       )}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('common.optionalNote')}
+        characterLimit={MAX_CASE_NOTE_LENGTH}
+        multiline
+      />
     </EditorScreen>
   );
 }
