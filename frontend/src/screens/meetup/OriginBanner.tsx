@@ -65,7 +65,7 @@ export function OriginBanner({ connectionId, origin }: OriginBannerProps) {
       {kind === 'none' && isDenied && <OpenSettingsButton />}
       <View style={[layout.wrap, styles.chips]}>
         {(kind === 'none' || kind === 'city') && (
-          <Chip icon="locate-outline" label={t('meetup.useLocation')} onPress={selectOwnPosition} />
+          <Chip icon="locate-outline" label={t('map.allowLocation')} onPress={selectOwnPosition} />
         )}
         {kind === 'own' && <PartnerAreaControl connectionId={connectionId} origin={origin} />}
         <Chip

@@ -50,7 +50,7 @@ export function VenueList({ origin, onSelect }: VenueListProps) {
             icon={ICONS_BY_KIND[venue.kind]}
             label={venue.name}
             detail={joinDetails([
-              t('meetup.distance', { distance: roundDistance(venue.distanceKm) }),
+              t('map.distance', { distance: roundDistance(venue.distanceKm) }),
               venue.cityName,
             ])}
             onPress={() => onSelect(venue)}
