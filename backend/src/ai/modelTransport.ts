@@ -9,6 +9,10 @@ import { memoize } from '../utils/memoize';
 /** Retries by the SDK, after a network error, a 429 or a 5xx status. It honours Retry-After. */
 const MAX_HTTP_RETRY_COUNT = 2;
 
+// The first character of a chat template token, such as <|im_start|>, <end_of_turn> or [INST].
+const CONTROL_TOKEN_START =
+  /<(?=[|｜]\w|\w+\|>|\/?(?:s|bos|eos|(?:start|end)_of_\w+)>)|\[(?=\/?(?:INST|SYSTEM_PROMPT)\])/g;
+
 export interface ModelTimeouts {
   embeddingMs: number;
   completionMs: number;
@@ -37,6 +41,11 @@ const embeddingReplySchema = z.object({
 const completionReplySchema = z.object({
   choices: z.tuple([z.object({ message: z.object({ content: z.string() }) })]),
 });
+
+/** Servers tokenize the rendered template, so a literal token in a text would start a new turn. */
+function escapeControlTokens(text: string): string {
+  return text.replace(CONTROL_TOKEN_START, '$& ');
+}
 
 async function rejectOnAbort(signal: AbortSignal): Promise<never> {
   await once(signal, 'abort');
@@ -89,8 +98,16 @@ export function createModelTransport(settings: ModelSettings, timeouts: ModelTim
   }
 
   function buildRequestBody({ messages, temperature, maxTokenCount }: ChatPrompt) {
-    // Ollama documents `max_tokens` but not its successor, `max_completion_tokens`.
-    return { model: settings.CHAT_MODEL, messages, temperature, max_tokens: maxTokenCount };
+    return {
+      model: settings.CHAT_MODEL,
+      messages: messages.map(({ role, content }) => ({
+        role,
+        content: escapeControlTokens(content),
+      })),
+      temperature,
+      // Ollama documents `max_tokens` but not its successor, `max_completion_tokens`.
+      max_tokens: maxTokenCount,
+    };
   }
 
   function requestEmbedding(text: string): Promise<number[]> {

@@ -1,3 +1,29 @@
+import { COACH_KINDS, type CoachKind } from '@carrel/common/entities/coachSession';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentTabs } from '../../components/SegmentTabs';
+import { TabScreen } from '../../components/TabScreen';
+import { ExploreTab } from './ExploreTab';
+import { InterviewTab } from './InterviewTab';
+import { ResumeTab } from './ResumeTab';
+import { useExploreChat } from './useExploreChat';
+
 export function CoachScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<CoachKind>('resume');
+  // Kept here, so that an answer continues to stream while another tab is open.
+  const exploreChat = useExploreChat();
+  return (
+    <TabScreen title={t('tabs.Coach')} isScrollable={false} offlineMessage={t('coach.offline')}>
+      <SegmentTabs
+        tabs={COACH_KINDS}
+        value={kind}
+        getLabel={(tab) => t(`coach.kinds.${tab}`)}
+        onChange={setKind}
+      />
+      {kind === 'resume' && <ResumeTab />}
+      {kind === 'interview' && <InterviewTab />}
+      {kind === 'explore' && <ExploreTab chat={exploreChat} />}
+    </TabScreen>
+  );
 }

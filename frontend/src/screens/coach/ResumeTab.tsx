@@ -1,0 +1,78 @@
+import { MAX_JOB_LENGTH, MAX_RESUME_LENGTH, reviewResumeEndpoint } from '@carrel/common/api/coach';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormTextField } from '../../components/FormTextField';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDraft } from '../../hooks/useDraft';
+import { useEndpointMutation } from '../../hooks/useEndpoint';
+import { PdfUpload } from './PdfUpload';
+import { RequestButton } from './RequestButton';
+import { StartPage } from './StartPage';
+
+export function ResumeTab() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { draft: text, setDraft: setTextDraft } = useDraft('coach/resume');
+  const { draft: job, setDraft: setJobDraft } = useDraft('coach/job');
+  const { control, handleSubmit, setValue, subscribe } = useForm({
+    resolver: zodResolver(reviewResumeEndpoint.request),
+    defaultValues: { text, job },
+  });
+  // The drafts outlive a review, so that the person can improve the text and submit it again.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          setTextDraft(values.text);
+          setJobDraft(values.job);
+        },
+      }),
+    [subscribe, setTextDraft, setJobDraft],
+  );
+
+  const openReview = (sessionId: string) => navigation.navigate('ResumeReview', { sessionId });
+  const review = useEndpointMutation(reviewResumeEndpoint, {
+    onSuccess: ({ sessionId }) => navigation.isFocused() && openReview(sessionId),
+  });
+
+  return (
+    <StartPage kind="resume" onOpenSession={openReview}>
+      <PdfUpload
+        hasExistingText={text.trim() !== ''}
+        onText={(pdfText) => setValue('text', pdfText, { shouldValidate: true })}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('coach.kinds.resume')}
+        placeholder={t('coach.paste')}
+        hint={t('coach.redactionHint')}
+        characterLimit={MAX_RESUME_LENGTH}
+        multiline
+        style={styles.resumeInput}
+      />
+      <FormTextField
+        control={control}
+        name="job"
+        label={t('coach.job')}
+        characterLimit={MAX_JOB_LENGTH}
+        multiline
+        style={styles.jobInput}
+      />
+      <RequestButton
+        label={t('coach.review')}
+        mutation={review}
+        onPress={handleSubmit((values) => review.mutate(values))}
+      />
+    </StartPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  resumeInput: { height: 200 },
+  jobInput: { minHeight: 72, maxHeight: 140 },
+});
