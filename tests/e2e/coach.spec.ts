@@ -1,4 +1,5 @@
 import { buildSessionFields, getCoachSessions } from '@carrel/backend/models/coachSessions';
+import { askCoachEndpoint } from '@carrel/common/api/coach';
 import { randomUUID } from 'node:crypto';
 import { addresses } from '../support/addresses';
 import { backend } from '../support/backend';
@@ -7,6 +8,7 @@ import { createResumePdf } from '../support/pdfs';
 import { getButton, getField, getText, openTab, typeAndSend } from './support/actions';
 import { uploadPdf } from './support/coach';
 import { expect, test } from './support/fixtures';
+import { routeToInProcessApi } from './support/inProcessApi';
 
 test('a résumé is uploaded, checked, reviewed and deleted from the history', async ({
   openApp,
@@ -45,10 +47,7 @@ test('a mock interview resumes after a restart and ends with a summary', async (
 
 test('an Explore answer is displayed while it is being written', async ({ openApp }) => {
   const page = await openApp(await createMember({ goals: ['ecology'] }), '/coach');
-  // The in-process API can hold a stream open; the emulator's stand-in cannot.
-  await page.route('**/coach/explore/ask', (route) =>
-    route.continue({ url: `${backend.apiUrl}/coach/explore/ask` }),
-  );
+  await routeToInProcessApi(page, askCoachEndpoint);
   let finishAnswer: (answer: string) => void;
   const defaultModel = backend.dependencies.model;
   backend.dependencies.model = {

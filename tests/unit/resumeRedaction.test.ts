@@ -45,7 +45,7 @@ test.each([
   '09/2019 - 06/2023',
   '2019.09 – 2023.06',
   'GPA 3.85/4.00',
-  'Raised $1,200,000 and reached 2 500 000 readers',
+  'Raised $1234567 and reached 2 500 000 readers',
   'Node.js, ASP.NET/C#, Socket.io, B.Sc/M.Sc',
   'Organised 3 Food Drive events',
 ])('"%s" is not a contact detail', (line) => {

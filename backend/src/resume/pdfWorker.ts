@@ -30,6 +30,8 @@ async function runInNewThread<Result>(task: PdfTask<Result>): Promise<Result> {
     workerData: { moduleUrl, port },
     transferList: [port],
   });
+  // PDF.js types `port` as a browser Worker, but uses only its message methods.
+  const worker = PDFWorker.create({ port: localPort as never, verbosity: VerbosityLevel.ERRORS });
 
   // `resourceLimits` does not cover the ArrayBuffers that decompression fills, so RSS is polled.
   const maxRssBytes = process.memoryUsage.rss() + MAX_MEMORY_GROWTH_BYTES;
@@ -45,10 +47,7 @@ async function runInNewThread<Result>(task: PdfTask<Result>): Promise<Result> {
       thread.on('exit', () =>
         reject(new Error('The PDF thread exceeded its time or memory limit.')),
       );
-      task(PDFWorker.create({ port: localPort, verbosity: VerbosityLevel.ERRORS })).then(
-        resolve,
-        reject,
-      );
+      task(worker).then(resolve, reject);
     });
   } finally {
     clearInterval(watchdog);

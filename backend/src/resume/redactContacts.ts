@@ -31,7 +31,7 @@ const CONTACT_PATTERNS = {
   japanesePostalAddress: /〒[^\n\t|•·]{1,60}/g,
 };
 
-const PHONE_CANDIDATE = /\(?\+?\p{Nd}(?:[ ()./\p{Pd}]{0,3}\p{Nd}){6,}/gu;
+const PHONE_CANDIDATE = /(?<![\p{Sc}\p{Nd}])\(?\+?\p{Nd}(?:[ ()./\p{Pd}]{0,3}\p{Nd}){6,}/gu;
 const YEAR = /^(?:19|20)\d\d$/;
 const AMOUNT = /^\(?[1-9]\d{0,2}(?:[ .]\d{3})*[ .]000$|^\d{1,3}0{5,}$/;
 const DECIMALS = /^\(?\d+\.\d+[^\d.]+\d+\.\d+$/;
