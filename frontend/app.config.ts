@@ -12,6 +12,7 @@ const config: ExpoConfig = {
   scheme: ['carrel', APPLICATION_ID],
   version: '1.0.0',
   icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -23,6 +24,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // Cached conversations must not be copied to a cloud backup.
     allowBackup: false,
+    // Events are added through the system's own dialog, which needs no permission.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#B04E06' },
   },
   web: { output: 'single', favicon: './assets/splash.png' },

@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useLanguage } from '../contexts/LanguageContext';
 import { useStyles } from '../hooks/useStyles';
+import { findTextDirection, type Direction } from '../utils/textDirection';
 import { TYPOGRAPHY, type Palette, type Tone } from '../utils/theme';
 
 interface AppTextProps extends TextProps {
@@ -9,6 +10,15 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
   /** Text that a person wrote takes its direction from its own script, not from the app's language. */
   isUserText?: boolean;
+}
+
+function getAlignmentStyle(layoutDirection: Direction, textDirection: Direction) {
+  // In a mirrored layout, phones swap left and right; browsers do not.
+  const leftAlignedDirection = Platform.OS === 'web' ? 'ltr' : layoutDirection;
+  return [
+    styles[textDirection],
+    textDirection === leftAlignedDirection ? styles.left : styles.right,
+  ];
 }
 
 export function AppText({
@@ -21,13 +31,16 @@ export function AppText({
 }: AppTextProps) {
   const { direction } = useLanguage();
   const toneStyles = useStyles(createToneStyles);
+  const textDirection =
+    (isUserText && typeof props.children === 'string' && findTextDirection(props.children)) ||
+    direction;
   return (
     <Text
       {...props}
       style={[
         styles[variant],
         toneStyles[tone],
-        !isUserText && styles[direction],
+        getAlignmentStyle(direction, textDirection),
         isCentered && styles.centered,
         style,
       ]}
@@ -37,9 +50,10 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
-  ltr: { writingDirection: 'ltr', textAlign: 'left' },
-  // In a mirrored layout, phones swap left and right; browsers do not.
-  rtl: { writingDirection: 'rtl', textAlign: Platform.OS === 'web' ? 'right' : 'left' },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
   centered: { textAlign: 'center', maxWidth: '100%' },
 });
 

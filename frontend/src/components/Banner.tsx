@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../hooks/useStyles';
+import { useLiveRegion } from '../hooks/useLiveRegion';
 import { layout } from '../utils/layout';
 import { RADII, SPACING, type Palette } from '../utils/theme';
 import { AppText } from './AppText';
@@ -17,8 +18,9 @@ interface BannerProps {
 
 export function Banner({ icon, message, isInset, children }: BannerProps) {
   const styles = useStyles(createStyles);
+  const liveRegionProps = useLiveRegion(message);
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, isInset && styles.inset]}>
+    <View role="status" {...liveRegionProps} style={[styles.banner, isInset && styles.inset]}>
       <View style={layout.row}>
         <Icon name={icon} size={20} tone="accent" />
         <AppText variant="detail" style={layout.fill}>

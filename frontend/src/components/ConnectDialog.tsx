@@ -1,20 +1,17 @@
 import { requestConnectionEndpoint, requestNoteSchema } from '@carrel/common/api/connections';
 import type { PersonCard } from '@carrel/common/entities/profile';
 import { MAX_REQUEST_NOTE_LENGTH } from '@carrel/common/limits';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useToast } from '../contexts/ToastContext';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useDraft } from '../hooks/useDraft';
 import { useEndpointMutation } from '../hooks/useEndpoint';
 import { useIdentityWarning } from '../hooks/useIdentityWarning';
+import { getValidationMessage } from '../utils/errorMessage';
 import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 import { ErrorText } from './ErrorText';
-import { FormTextField } from './FormTextField';
-
-const formSchema = z.object({ note: requestNoteSchema });
+import { TextField } from './TextField';
 
 interface ConnectDialogProps {
   person: Pick<PersonCard, 'userId' | 'pseudonym'>;
@@ -26,10 +23,8 @@ export function ConnectDialog({ person, onClose }: ConnectDialogProps) {
   const navigation = useAppNavigation();
   const { showToast } = useToast();
   const { guardText, warningDialog } = useIdentityWarning('send');
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { note: '' },
-  });
+  const { draft, setDraft } = useDraft(`request/${person.userId}`);
+  const { data: note, error: noteError } = requestNoteSchema.safeParse(draft);
   const request = useEndpointMutation(requestConnectionEndpoint, {
     onSuccess({ connectionId, isActive }) {
       onClose();
@@ -37,15 +32,17 @@ export function ConnectDialog({ person, onClose }: ConnectDialogProps) {
       else showToast(t('requests.sent'));
     },
   });
-  const submitRequest = handleSubmit(({ note }) =>
-    guardText(note, () => request.mutate({ userId: person.userId, note })),
-  );
+
+  function submitRequest() {
+    if (note !== undefined) guardText(note, () => request.mutate({ userId: person.userId, note }));
+  }
 
   return (
     <Dialog title={person.pseudonym} message={t('requests.explanation')} onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="note"
+      <TextField
+        value={draft}
+        onChangeText={setDraft}
+        error={getValidationMessage(t, noteError?.issues[0]?.message)}
         label={t('common.optionalNote')}
         characterLimit={MAX_REQUEST_NOTE_LENGTH}
         multiline

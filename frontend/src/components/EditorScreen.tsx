@@ -56,7 +56,10 @@ export function EditorScreen({
         <ConfirmDialog
           title={t('common.discardChanges')}
           confirmLabel={t('common.discard')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
           onClose={() => setBlockedAction(null)}
         />
       )}

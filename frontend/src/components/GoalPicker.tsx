@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../contexts/LanguageContext';
 import { joinDetails } from '../utils/formatters';
 import { SPACING } from '../utils/theme';
+import { toggleItem } from '../utils/toggleItem';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { Section } from './Section';
@@ -52,13 +53,7 @@ export function GoalPicker({ caption, selectedGoals, onChange }: GoalPickerProps
         icon={isSelected ? 'close' : 'add'}
         isDisabled={!isSelected && selectedGoals.length >= MAX_GOAL_COUNT}
         label={t(`goals.${goal}`)}
-        onPress={() =>
-          onChange(
-            isSelected
-              ? selectedGoals.filter((selected) => selected !== goal)
-              : [...selectedGoals, goal],
-          )
-        }
+        onPress={() => onChange(toggleItem(selectedGoals, goal))}
       />
     );
   }

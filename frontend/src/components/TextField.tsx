@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppearance } from '../contexts/AppearanceContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { useStyles } from '../hooks/useStyles';
+import { useLiveRegion } from '../hooks/useLiveRegion';
 import { layout } from '../utils/layout';
 import { RADII, SPACING, TYPOGRAPHY, type Palette } from '../utils/theme';
 import { AppText } from './AppText';
@@ -34,6 +35,7 @@ export function TextField({
   const { palette, scheme } = useAppearance();
   const { formatFraction } = useLanguage();
   const styles = useStyles(createStyles);
+  const liveRegionProps = useLiveRegion(error);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
   const isLabelRaised = isFocused || props.value !== '' || props.placeholder !== undefined;
@@ -49,6 +51,8 @@ export function TextField({
           secureTextEntry={isPassword && !isPasswordShown}
           placeholderTextColor={palette.muted}
           keyboardAppearance={scheme}
+          // iOS scrolls a form to the caret only if the field does not scroll by itself.
+          scrollEnabled={false}
           {...props}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
@@ -81,7 +85,7 @@ export function TextField({
         <AppText
           variant="caption"
           tone={error ? 'danger' : 'muted'}
-          aria-live="polite"
+          {...liveRegionProps}
           style={layout.fill}
         >
           {error ?? hint}

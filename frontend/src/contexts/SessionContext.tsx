@@ -12,10 +12,13 @@ const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const [session, setSession] = useState<Session | null>(null);
+  const [storageError, setStorageError] = useState<Error | null>(null);
   useEffect(() => {
-    void openAccountStorage(userId).then((storage) => setSession({ userId, storage }));
+    openAccountStorage(userId).then((storage) => setSession({ userId, storage }), setStorageError);
     return startDatabaseSession();
   }, [userId]);
+  // The error boundary shows the recovery screen.
+  if (storageError) throw storageError;
   return session && <SessionContext value={session}>{children}</SessionContext>;
 }
 

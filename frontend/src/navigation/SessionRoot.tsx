@@ -1,9 +1,12 @@
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../components/ActionButton';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 import { AccountContext } from '../contexts/AccountContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { SessionProvider, useSession } from '../contexts/SessionContext';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useLiveData } from '../hooks/useLiveData';
 import { OnboardingFlow } from '../screens/onboarding/OnboardingFlow';
 import { BannedScreen } from '../screens/profile/BannedScreen';
@@ -12,6 +15,8 @@ import { signOutAndClearDevice } from '../services/auth';
 import { MemberNavigator } from './MemberNavigator';
 
 function AccountSwitch() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { userId } = useSession();
   const { changeLanguage } = useLanguage();
   const user = useLiveData(getUserSource(userId));
@@ -36,7 +41,18 @@ function AccountSwitch() {
   if (user === null) return <OnboardingFlow />;
   if (!account || isDeleting)
     return (
-      <Screen title={null}>
+      <Screen
+        title={null}
+        footer={
+          !isOnline && (
+            <ActionButton
+              variant="link"
+              label={t('settings.signOut')}
+              onPress={signOutAndClearDevice}
+            />
+          )
+        }
+      >
         <LoadingState />
       </Screen>
     );

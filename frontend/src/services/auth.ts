@@ -11,6 +11,7 @@ import {
 } from 'firebase/auth';
 import type { SignInProvider } from '../types/adapters';
 import { clearAccountStorage } from './accountStorage';
+import { deleteExportedFiles } from './cacheFiles';
 import { readDeviceSetting, writeDeviceSetting } from './deviceSettings';
 
 interface Credentials {
@@ -76,4 +77,5 @@ export async function signInWithProvider({ name, requestToken }: SignInProvider)
 export async function signOutAndClearDevice(): Promise<void> {
   await clearAccountStorage();
   await signOut(getAuth());
+  deleteExportedFiles();
 }

@@ -4,7 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 type DeviceSettingName = 'language' | 'appearance' | 'signedInUserId';
 
 export function readDeviceSetting(name: DeviceSettingName): Promise<string | null> {
-  return AsyncStorage.getItem(`device/${name}`);
+  // An unreadable value counts as unset, so that the app still starts.
+  return AsyncStorage.getItem(`device/${name}`).catch(() => null);
 }
 
 export function writeDeviceSetting(name: DeviceSettingName, value: string): Promise<void> {

@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { getExportDirectory } from './cacheFiles';
 
 export interface TextFile {
   name: string;
@@ -9,7 +10,7 @@ export interface TextFile {
 
 /** Opens the share sheet, from which the person saves or sends the file. */
 export async function exportTextFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const file = new File(getExportDirectory(), name);
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });

@@ -5,15 +5,13 @@ import {
   doc,
   enableNetwork,
   initializeFirestore,
+  runTransaction,
   terminate,
-  updateDoc,
   type DocumentData,
   type Firestore,
 } from 'firebase/firestore';
 import { isNetworkOnline, watchResume } from './connectivity';
 import { getAppSettings } from './firebaseApp';
-
-const SAVE_TIMEOUT_MS = 20_000;
 
 let database: Firestore | undefined;
 
@@ -42,13 +40,12 @@ export function startDatabaseSession(): () => void {
   };
 }
 
-/** Offline, the SDK leaves a write pending forever; a form needs a result to show. */
+/** A plain write stays queued while offline and applies later; a transaction fails, as a form needs. */
 export async function saveFields(path: string, fields: DocumentData): Promise<void> {
   if (!isNetworkOnline()) throw new ApiError('offline');
-  await new Promise<void>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new ApiError('offline')), SAVE_TIMEOUT_MS);
-    void updateDoc(doc(getDatabase(), path), fields)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  await runTransaction(
+    getDatabase(),
+    (transaction) => Promise.resolve(transaction.update(doc(getDatabase(), path), fields)),
+    { maxAttempts: 2 },
+  );
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@carrel/common/api/endpoint';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { deleteCachedFile } from './cacheFiles';
 
 const MAX_UPLOAD_EDGE_PIXELS = 1600;
 
@@ -11,11 +12,12 @@ export async function preparePhotoUpload(uri: string): Promise<string> {
   const scale = MAX_UPLOAD_EDGE_PIXELS / Math.max(width, height);
   if (scale < 1) context.resize({ width: Math.round(width * scale) });
   const image = await context.renderAsync();
-  const { base64 } = await image.saveAsync({
+  const { base64, uri: resizedUri } = await image.saveAsync({
     format: SaveFormat.JPEG,
     compress: 0.85,
     base64: true,
   });
+  [uri, resizedUri].forEach(deleteCachedFile);
   if (!base64) throw new ApiError('image_invalid');
   return base64;
 }

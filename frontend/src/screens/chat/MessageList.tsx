@@ -1,7 +1,8 @@
 import type { Message } from '@carrel/common/entities/message';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useReducer, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useReducer, useRef, type ReactElement } from 'react';
 import { isSameDay } from '../../utils/formatters';
+import { toggleItem } from '../../utils/toggleItem';
 import { MessageRow } from './MessageRow';
 import type { TranslationResults } from './useMessageTranslations';
 
@@ -10,10 +11,6 @@ const SCROLL_BEHAVIOUR = {
   autoscrollToBottomThreshold: 0.3,
   animateAutoScrollToBottom: false,
 };
-
-function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
 
 interface MessageListProps {
   /** Oldest first. */
@@ -34,7 +31,15 @@ export function MessageList({
   onStartReached,
 }: MessageListProps) {
   // Kept here because the list recycles rows, and with them their state.
-  const [idsShowingOriginal, toggleOriginal] = useReducer(toggleId, []);
+  const [idsShowingOriginal, toggleOriginal] = useReducer(toggleItem<string>, []);
+
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const lastMessage = messages.at(-1);
+  const pendingId = lastMessage?.status === 'pending' ? lastMessage.id : undefined;
+  useEffect(() => {
+    // One's own new message comes into view even from far up the history.
+    if (pendingId) listRef.current?.scrollToEnd({ animated: false });
+  }, [pendingId]);
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<Message>) {
     const previous = messages[index - 1];
@@ -55,6 +60,7 @@ export function MessageList({
 
   return (
     <FlashList
+      ref={listRef}
       testID="message-list"
       tabIndex={0}
       data={messages}

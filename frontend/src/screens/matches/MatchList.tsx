@@ -4,7 +4,9 @@ import {
   type Match,
   type MatchFilter,
 } from '@carrel/common/api/matches';
+import { isLapsedRequest } from '@carrel/common/entities/connection';
 import { MAX_MATCH_COUNT } from '@carrel/common/limits';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
@@ -13,8 +15,10 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { useConnections } from '../../contexts/ConnectionsContext';
+import { useToast } from '../../contexts/ToastContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEndpointQuery } from '../../hooks/useEndpoint';
+import { useNow } from '../../hooks/useNow';
 import { SPACING } from '../../utils/theme';
 import { MatchCard } from './MatchCard';
 
@@ -23,8 +27,16 @@ export function MatchList() {
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<MatchFilter>('everyone');
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
-  const connectedIds = useConnections()?.flatMap((connection) => connection.memberIds) ?? [];
-  const query = useEndpointQuery(listMatchesEndpoint, { filter });
+  const now = useNow();
+  const connectedIds =
+    useConnections()
+      ?.filter((connection) => !isLapsedRequest(connection, now))
+      .flatMap((connection) => connection.memberIds) ?? [];
+  const query = useEndpointQuery(listMatchesEndpoint, { filter }, { refetchOnWindowFocus: false });
+  const refresh = useMutation({
+    mutationFn: () => query.refetch({ throwOnError: true }),
+    onError: useToast().showError,
+  });
 
   // Handled cards are hidden locally, because a new list costs over a hundred reads.
   const hiddenIds = new Set([...skippedIds, ...connectedIds]);
@@ -52,8 +64,8 @@ export function MatchList() {
           variant="link"
           icon="refresh"
           label={t('matches.findMore')}
-          isBusy={query.isRefetching}
-          onPress={query.refetch}
+          isBusy={refresh.isPending}
+          onPress={() => refresh.mutate()}
         />
       </>
     );
@@ -70,9 +82,10 @@ export function MatchList() {
         onChange={setFilter}
       />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={
-          <RefreshControl refreshing={query.isRefetching} onRefresh={() => void query.refetch()} />
+          <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />
         }
       >
         <QueryView query={query}>{renderMatches}</QueryView>

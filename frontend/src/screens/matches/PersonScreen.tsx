@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@carrel/common/api/endpoint';
 import { personCardEndpoint } from '@carrel/common/api/profiles';
 import type { Connection } from '@carrel/common/entities/connection';
 import { getSharedGoals } from '@carrel/common/goals';
@@ -34,8 +35,8 @@ export function PersonScreen() {
     refetch,
   } = useEndpointQuery(personCardEndpoint, { userId }, { staleTime: 0 });
 
-  // An error replaces a cached card, since the person may have blocked the viewer or left.
-  if (error || !card) {
+  // A refusal replaces a cached card, since the person may have blocked the viewer or left.
+  if (hasErrorCode(error, 'person_unavailable') || !card) {
     return (
       <StackScreen title={t('profile.title')}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}

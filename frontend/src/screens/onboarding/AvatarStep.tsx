@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useEndpointMutation, useEndpointQuery } from '../../hooks/useEndpoint';
+import { useLiveRegion } from '../../hooks/useLiveRegion';
 import { layout } from '../../utils/layout';
 import { getBirthDetails, type StepProps } from './onboardingForm';
 import { StepScreen } from './StepScreen';
@@ -24,6 +25,7 @@ export function AvatarStep({ form, onBack }: StepProps) {
   const creation = useEndpointMutation(createAccountEndpoint);
   const pseudonyms = suggestions.data?.pseudonyms ?? [];
   const pseudonym = pseudonyms[suggestionIndex % pseudonyms.length];
+  const liveRegionProps = useLiveRegion(pseudonym);
 
   const finishOnboarding = form.handleSubmit((values) => {
     if (!pseudonym) return;
@@ -62,7 +64,7 @@ export function AvatarStep({ form, onBack }: StepProps) {
         <QueryView query={suggestions}>
           {() => (
             <View style={layout.row}>
-              <AppText testID="pseudonym" variant="title" aria-live="polite">
+              <AppText testID="pseudonym" variant="title" {...liveRegionProps}>
                 {pseudonym}
               </AppText>
               <IconButton

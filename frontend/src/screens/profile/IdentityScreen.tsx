@@ -1,5 +1,5 @@
 import { setRealNameEndpoint } from '@carrel/common/api/profiles';
-import { isNameUnderVerification } from '@carrel/common/entities/profile';
+import { hasIdCheck } from '@carrel/common/entities/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { useAccount } from '../../contexts/AccountContext';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { PhotoEditor } from './PhotoEditor';
+import { getResetWarning } from './resetWarning';
 
 export function IdentityScreen() {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function IdentityScreen() {
         control={control}
         name="realName"
         label={t('profile.realName')}
-        hint={isNameUnderVerification(profile) ? t('profile.resetsVerification') : undefined}
+        hint={hasIdCheck(profile) ? getResetWarning(t, profile) : undefined}
         autoComplete="name"
         autoCapitalize="words"
       />

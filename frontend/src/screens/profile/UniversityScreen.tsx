@@ -9,6 +9,7 @@ import { UniversityPicker, type UniversityChoice } from '../../components/Univer
 import { useAccount } from '../../contexts/AccountContext';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
+import { getResetWarning } from './resetWarning';
 
 export function UniversityScreen() {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function UniversityScreen() {
       onSave={() => update.mutate({ universityId })}
     >
       {profile.verification !== 'none' && (
-        <Banner icon="shield-outline" message={t('profile.resetsVerification')} />
+        <Banner icon="shield-outline" message={getResetWarning(t, profile)} />
       )}
       <UniversityPicker
         role={profile.role}

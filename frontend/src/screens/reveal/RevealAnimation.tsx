@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { ErrorState } from '../../components/ErrorState';
 import { FullScreenModal } from '../../components/FullScreenModal';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../contexts/AccountContext';
@@ -52,6 +53,12 @@ export function RevealAnimation({ connection }: { connection: Connection }) {
             <FlipCard persona={profile} identity={partner.identity && identity} />
             <FlipCard persona={partner.persona} identity={partner.identity} />
           </View>
+          {!partner.identity && partner.identityQuery.error && (
+            <ErrorState
+              error={partner.identityQuery.error}
+              onRetry={partner.identityQuery.refetch}
+            />
+          )}
         </View>
       </Screen>
     </FullScreenModal>

@@ -13,6 +13,7 @@ import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useSession } from '../../contexts/SessionContext';
+import { useLiveRegion } from '../../hooks/useLiveRegion';
 import { layout } from '../../utils/layout';
 import { SPACING } from '../../utils/theme';
 import { RevealDialog, type RevealStage } from './RevealDialog';
@@ -35,6 +36,7 @@ export function RevealStrip({ connection }: { connection: Connection }) {
   const { t } = useTranslation();
   const { formatFraction } = useLanguage();
   const stage = getStage(connection, useSession().userId);
+  const liveRegionProps = useLiveRegion(stage === 'idle' ? undefined : t(CAPTION_KEYS[stage]));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const count = Math.min(connection.messageCount, REVEAL_MESSAGE_COUNT);
 
@@ -45,7 +47,7 @@ export function RevealStrip({ connection }: { connection: Connection }) {
           <AppText
             variant="caption"
             tone={stage === 'idle' ? 'muted' : 'accent'}
-            aria-live="polite"
+            {...liveRegionProps}
             style={layout.fill}
           >
             {t(CAPTION_KEYS[stage])}
