@@ -2,6 +2,7 @@ import type { Message } from '@carrel/common/entities/message';
 import type { Profile } from '@carrel/common/entities/profile';
 import { convertTimestamps } from '@carrel/common/timestamps';
 import { initializeApp } from 'firebase-admin/app';
+import { runWith } from 'firebase-functions/v1';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
@@ -10,6 +11,7 @@ import type { BackendDependencies } from './context';
 import { createContext, runQueuedJob, runScheduledJobs } from './dispatch';
 import { FEATURES } from './features';
 import { createApi } from './http/api';
+import { handleDeletedAuthUser } from './models/deletion';
 import { countMessage } from './tasks/countMessage';
 import type { QueuedJob } from './tasks/jobs';
 import { memoize } from './utils/memoize';
@@ -53,6 +55,11 @@ export function createFunctions({ secretNames, createDependencies }: FunctionsOp
       { ...workerOptions, schedule: 'every 5 minutes', timeoutSeconds: 280, maxInstances: 1 },
       () => runScheduledJobs(getContext()),
     ),
+
+    // Auth triggers exist only in the first-generation API.
+    onAuthUserDeleted: runWith({ secrets: secretNames, failurePolicy: true })
+      .auth.user()
+      .onDelete(({ uid }) => handleDeletedAuthUser(getContext(), uid)),
 
     onMessageCreated: onDocumentCreated(
       {

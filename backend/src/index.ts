@@ -5,15 +5,16 @@ import { createSmtpMailer } from './notifications/mailer';
 import { backendSettingsSchema, modelSettingsSchema } from './settings';
 import { cloudTasksQueue } from './tasks/cloudTasksQueue';
 
-export const { api, runJob, runSchedule, onMessageCreated, onProfileWritten } = createFunctions({
-  secretNames: ['SMTP_URL', 'HASH_KEY', 'MODEL_API_KEY'],
-  createDependencies() {
-    const settings = parseSettings(backendSettingsSchema, process.env);
-    return {
-      settings,
-      model: createModelClient(parseSettings(modelSettingsSchema, process.env)),
-      mailer: createSmtpMailer(settings),
-      jobQueue: cloudTasksQueue,
-    };
-  },
-});
+export const { api, runJob, runSchedule, onAuthUserDeleted, onMessageCreated, onProfileWritten } =
+  createFunctions({
+    secretNames: ['SMTP_URL', 'HASH_KEY', 'MODEL_API_KEY'],
+    createDependencies() {
+      const settings = parseSettings(backendSettingsSchema, process.env);
+      return {
+        settings,
+        model: createModelClient(parseSettings(modelSettingsSchema, process.env)),
+        mailer: createSmtpMailer(settings),
+        jobQueue: cloudTasksQueue,
+      };
+    },
+  });

@@ -25,10 +25,11 @@ function createDependencies(): BackendDependencies {
   };
 }
 
-export const { api, runJob, onMessageCreated, onProfileWritten } = createFunctions({
-  secretNames: [],
-  createDependencies,
-});
+export const { api, runJob, onAuthUserDeleted, onMessageCreated, onProfileWritten } =
+  createFunctions({
+    secretNames: [],
+    createDependencies,
+  });
 
 /** The emulator never fires scheduled functions, so the runner calls this one over HTTP. */
 export const runSchedule = onRequest(async (_request, response) => {

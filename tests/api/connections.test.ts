@@ -5,7 +5,7 @@ import {
   leaveConnectionEndpoint,
   requestConnectionEndpoint,
 } from '@carrel/common/api/connections';
-import { personCardEndpoint } from '@carrel/common/api/profiles';
+import { personCardEndpoint, setRealNameEndpoint } from '@carrel/common/api/profiles';
 import { DAY_MS } from '@carrel/common/duration';
 import { describe, expect, test } from 'vitest';
 import { backend } from '../support/backend';
@@ -69,6 +69,14 @@ describe('requests', () => {
     await expect(bob.call(acceptConnectionEndpoint, { connectionId })).rejects.toMatchObject({
       code: 'request_closed',
     });
+  });
+
+  test('a withdrawn request cannot be repeated at once', async () => {
+    const { alice, bob, connectionId } = await createRequest();
+    await alice.call(dismissRequestEndpoint, { connectionId });
+    await expect(
+      alice.call(requestConnectionEndpoint, { userId: bob.userId }),
+    ).rejects.toMatchObject(UNAVAILABLE);
   });
 
   test('a request expires after 14 days, before any job has run', async () => {
@@ -139,6 +147,19 @@ describe('age separation', () => {
     await expect(adult.call(personCardEndpoint, { userId: child.userId })).rejects.toMatchObject(
       UNAVAILABLE,
     );
+  });
+
+  test("a mentor's new name ends their chat with a minor", async () => {
+    const { bob, connectionId } = await createChat(minor, verifiedMentor);
+    await bob.call(setRealNameEndpoint, { realName: 'Someone Else' });
+    expect((await getConnection(connectionId)).state).toBe('ended');
+  });
+
+  test('a request between minors ends with the year, when one of them may become an adult', async () => {
+    const nextYearStart = new Date(Date.UTC(new Date().getUTCFullYear() + 1, 0, 1));
+    backend.setTime(new Date(nextYearStart.getTime() - DAY_MS));
+    const { connectionId } = await createRequest(minor, minor);
+    expect((await getConnection(connectionId)).requestExpiresAt).toEqual(nextYearStart);
   });
 
   test('turning 18 cancels pending requests with minors', async () => {

@@ -67,6 +67,11 @@ test("a mentor's expertise counts as goals", async () => {
   expect(await listMatchIds(await createMember())).toEqual([mentor.userId]);
 });
 
+test('a mentor is suggested a professor', async () => {
+  const professor = await createMember({ role: 'professor' });
+  expect(await listMatchIds(await createMember({ role: 'mentor' }))).toEqual([professor.userId]);
+});
+
 test('the filter keeps one role', async () => {
   const [peer] = await Promise.all([createMember(), createMember({ role: 'mentor' })]);
   expect(await listMatchIds(await createMember(), 'student')).toEqual([peer.userId]);

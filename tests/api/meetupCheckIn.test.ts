@@ -3,6 +3,7 @@ import { UNVERIFIED } from '@carrel/backend/models/profiles';
 import { exportDataEndpoint } from '@carrel/common/api/accounts';
 import type { ApiError } from '@carrel/common/api/endpoint';
 import { cancelMeetupEndpoint, checkInEndpoint } from '@carrel/common/api/meetups';
+import { setUniversityEndpoint } from '@carrel/common/api/profiles';
 import { HOUR_MS, MINUTE_MS } from '@carrel/common/duration';
 import { describe, expect, test } from 'vitest';
 import { addresses } from '../support/addresses';
@@ -140,4 +141,10 @@ describe('code secrecy', () => {
     const { meetupCodes } = await alice.call(exportDataEndpoint, {});
     expect(meetupCodes).toMatchObject([{ code: aliceCode }]);
   });
+});
+
+test('losing verification cancels an accepted meetup', async () => {
+  const { alice, meetupId } = await createAcceptedMeetup();
+  await alice.call(setUniversityEndpoint, { universityId: 'usp.br' });
+  expect((await getMeetup(meetupId)).state).toBe('cancelled');
 });

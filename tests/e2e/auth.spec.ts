@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { createAuthUser, createMember, getBirthYear } from '../support/members';
+import { createAuthUser, createMember, getBirthYear, getProfile } from '../support/members';
 import { getButton, getField, getText, submitCredentials } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
@@ -83,4 +83,10 @@ test('a birth year can be typed in Arabic-Indic digits', async ({ openApp }) => 
   const page = await openApp(await createAuthUser());
   await submitRoleStep(page, '٢٠٠٠');
   await expect(getText(page, 'Step 2 of 4')).toBeVisible();
+});
+
+test('deleting the Auth record outside the app starts the deletion of the account', async () => {
+  const member = await createMember();
+  await getAuth().deleteUser(member.userId);
+  await expect.poll(() => getProfile(member)).toMatchObject({ status: 'deleting' });
 });

@@ -42,6 +42,8 @@ test(
       cwd: directory,
       encoding: 'utf8',
     });
-    expect(output.trim()).toBe('api,onMessageCreated,onProfileWritten,runJob,runSchedule');
+    expect(output.trim()).toBe(
+      'api,onAuthUserDeleted,onMessageCreated,onProfileWritten,runJob,runSchedule',
+    );
   },
 );

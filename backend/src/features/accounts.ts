@@ -1,5 +1,7 @@
 import { getIdentities } from '../models/identities';
 import { getPreferences } from '../models/preferences';
+import { findProfile } from '../models/profiles';
+import { closeSuspendedAccount } from '../models/suspension';
 import { defineDocumentSource } from '../personalData/source';
 import { accountRoutes } from '../routes/accounts';
 import { healthRoute } from '../routes/health';
@@ -9,6 +11,14 @@ import type { Feature } from './feature';
 
 export const accountsFeature: Feature = {
   routes: [healthRoute, ...accountRoutes, ...profileRoutes],
+  receivers: {
+    async profileWritten(context, { userId, before, after }) {
+      if (!after || after.status === 'active' || after.status === before?.status) return;
+      // The trigger can arrive after a ban has been lifted.
+      const status = (await findProfile(userId))?.status;
+      if (status && status !== 'active') await closeSuspendedAccount(context, userId, status);
+    },
+  },
   jobs: [sendPasswordResetJob],
   personalData: [
     defineDocumentSource('identity', (userId) => getIdentities().doc(userId)),

@@ -1,6 +1,10 @@
 import { getAreaRequests } from '../models/areaRequests';
 import { deleteQueryResults, readQuery } from '../models/database';
-import { cancelMixedAgeMeetups, closeConnectionMeetups } from '../models/meetupClosure';
+import {
+  cancelMixedAgeMeetups,
+  cancelUnverifiedMeetups,
+  closeConnectionMeetups,
+} from '../models/meetupClosure';
 import { getMeetupCodes } from '../models/meetupCodes';
 import { getMeetups } from '../models/meetups';
 import { defineQuerySource } from '../personalData/source';
@@ -18,6 +22,7 @@ export const meetupsFeature: Feature = {
         deleteQueryResults(getAreaRequests().where('connectionId', '==', connection.id)),
       ]);
     },
+    verificationReset: (context, { userId }) => cancelUnverifiedMeetups(context, userId),
     async profileWritten(context, { userId, before, after }) {
       if (before && after && after.adultFrom < before.adultFrom)
         await cancelMixedAgeMeetups(context, userId);

@@ -16,10 +16,10 @@ export interface CallerByAccess {
   moderator: Profile;
 }
 
-async function verifyToken(request: Request): Promise<DecodedIdToken> {
+async function verifyToken(request: Request, checkRevoked: boolean): Promise<DecodedIdToken> {
   const token = request.get('authorization')?.replace(/^Bearer /, '') ?? '';
   try {
-    return await getAuth().verifyIdToken(token);
+    return await getAuth().verifyIdToken(token, checkRevoked);
   } catch {
     throw new ApiError('unauthenticated');
   }
@@ -34,7 +34,8 @@ export async function authorizeRequest(
     await enforceRateLimit(context, `${path}:${request.ip}`, rateLimit);
     return null;
   }
-  const token = await verifyToken(request);
+  // A `signedIn` caller may have no documents, so Auth must confirm that the account still exists.
+  const token = await verifyToken(request, access === 'signedIn');
   // A token outlives a ban or a withdrawn claim by up to an hour, so the documents decide.
   const [profile, user] = await Promise.all([
     access === 'signedIn' ? undefined : findProfile(token.uid),

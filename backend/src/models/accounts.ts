@@ -1,7 +1,7 @@
 import type { NewAccount } from '@carrel/common/api/accounts';
 import { ApiError } from '@carrel/common/api/endpoint';
 import { EMPTY_IDENTITY } from '@carrel/common/entities/identity';
-import type { Profile } from '@carrel/common/entities/profile';
+import { hasIdCheck, type Profile } from '@carrel/common/entities/profile';
 import type { MemberRole, User } from '@carrel/common/entities/user';
 import {
   ADULT_AGE,
@@ -14,7 +14,7 @@ import {
 import { getAuth } from 'firebase-admin/auth';
 import type { BackendContext } from '../context';
 import { getBannedAddressReference } from './bannedAddresses';
-import { closeRequestsWithMinors } from './connectionClosure';
+import { closeConnectionsWithMinors } from './connectionClosure';
 import { createBatch, readDocument, tryCreate } from './database';
 import { getIdentities } from './identities';
 import { getPreferences } from './preferences';
@@ -106,11 +106,15 @@ export async function createAccount(
 }
 
 /** Records that the 18th birthday has passed, in the year when it is due. */
-export async function confirmAdulthood(context: BackendContext, userId: string): Promise<void> {
+export async function confirmAdulthood(context: BackendContext, profile: Profile): Promise<void> {
+  const { userId } = profile;
   const user = await findUser(userId);
   if (!user) throw new ApiError('forbidden');
   const adultFrom = getAdultFrom({ birthYear: user.birthYear, hasHadBirthday: true }, context.now);
   if (!isAdult({ adultFrom }, context.now)) throw new ApiError('forbidden');
-  await updateProfile(userId, { adultFrom });
-  await closeRequestsWithMinors(context, userId);
+  // An ID check confirmed the earlier age group.
+  const resetsVerification = !isAdult(profile, context.now) && hasIdCheck(profile);
+  await updateProfile(userId, { adultFrom, ...(resetsVerification && UNVERIFIED) });
+  if (resetsVerification) await context.emitEvent('verificationReset', { userId });
+  await closeConnectionsWithMinors(context, userId, ['pending']);
 }

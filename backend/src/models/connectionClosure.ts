@@ -60,13 +60,17 @@ export async function leaveConnection(
   );
 }
 
-export async function closeRequestsWithMinors(context: BackendContext, userId: string) {
-  const requests = await readQuery(queryConnectionsOf(userId).where('state', '==', 'pending'));
-  for (const request of requests) {
-    const partner = await findProfile(getPartnerId(request, userId));
+export async function closeConnectionsWithMinors(
+  context: BackendContext,
+  userId: string,
+  states: Connection['state'][],
+) {
+  const connections = await readQuery(queryConnectionsOf(userId).where('state', 'in', states));
+  for (const connection of connections) {
+    const partner = await findProfile(getPartnerId(connection, userId));
     if (partner && isAdult(partner, context.now)) continue;
-    await closeConnection(context, request.id, ({ state }) =>
-      state === 'pending' ? { state: 'ended' } : null,
+    await closeConnection(context, connection.id, ({ state }) =>
+      states.includes(state) ? { state: 'ended' } : null,
     );
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '@carrel/common/entities/connection';
 import type { Profile } from '@carrel/common/entities/profile';
 import { REQUEST_LIFETIME_DAYS } from '@carrel/common/limits';
+import { isAdult } from '@carrel/common/rules/age';
 import { hasFreeCapacity, isAcceptingRequests } from '@carrel/common/rules/availability';
 import { canSee } from '@carrel/common/rules/visibility';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -41,6 +42,21 @@ export async function readContactPair(
   return { requester, recipient, connection };
 }
 
+/** Without this check, requesting and withdrawing in turn would deliver unlimited notes. */
+function hasRecentlyWithdrawn({ requester, connection }: ContactPair, now: Date): boolean {
+  if (connection?.userA !== requester.userId) return false;
+  const wasAccepted =
+    connection.acceptedAt !== null && connection.acceptedAt >= connection.createdAt;
+  return !wasAccepted && connection.requestExpiresAt > now;
+}
+
+/** A minor can become an adult on 1 January with no write, so no request to one outlasts the year. */
+function getRequestExpiry(recipient: Profile, now: Date): Date {
+  const expiresAt = addMilliseconds(now, REQUEST_LIFETIME_DAYS * DAY_MS);
+  const nextYearStart = new Date(Date.UTC(now.getUTCFullYear() + 1, 0, 1));
+  return !isAdult(recipient, now) && nextYearStart < expiresAt ? nextYearStart : expiresAt;
+}
+
 /** A new request keeps the history of an earlier connection between the same pair. */
 export function buildRequest(
   { requester, recipient, connection }: ContactPair,
@@ -65,7 +81,7 @@ export function buildRequest(
     closedBy: null,
     matchScore,
     requestNote: note,
-    requestExpiresAt: addMilliseconds(now, REQUEST_LIFETIME_DAYS * DAY_MS),
+    requestExpiresAt: getRequestExpiry(recipient, now),
     revealRequestedA: false,
     revealRequestedB: false,
     createdAt: now,
@@ -127,7 +143,8 @@ export async function requestConnection(
     ) {
       return { connection: pair.connection, isNew: false };
     }
-    if (!isAcceptingRequests(pair.recipient)) throw new ApiError('person_unavailable');
+    if (!isAcceptingRequests(pair.recipient) || hasRecentlyWithdrawn(pair, now))
+      throw new ApiError('person_unavailable');
     if (!hasFreeCapacity(pair.requester)) throw new ApiError('capacity_reached');
     const matchScore = await getStoredMatchScore(pair.requester, pair.recipient);
     const request = buildRequest(pair, { matchScore, note, now });

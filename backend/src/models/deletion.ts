@@ -12,3 +12,10 @@ export async function requestDeletion(context: BackendContext, userId: string): 
   await getAuth().updateUser(userId, { disabled: true });
   await getAuth().revokeRefreshTokens(userId);
 }
+
+/** A client can delete its own Auth record directly; its data must still be hidden and purged. */
+export async function handleDeletedAuthUser(context: BackendContext, userId: string) {
+  const user = await findUser(userId);
+  if (!user || user.status === 'deleting') return;
+  await suspendAccount(context, userId, { status: 'deleting', deletionRequestedAt: context.now });
+}

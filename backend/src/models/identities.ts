@@ -1,5 +1,5 @@
 import { EMPTY_IDENTITY, type Identity } from '@carrel/common/entities/identity';
-import { isNameUnderVerification } from '@carrel/common/entities/profile';
+import { hasIdCheck } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { encodePhoto } from '../utils/encodePhoto';
@@ -20,7 +20,7 @@ export async function setRealName(context: BackendContext, userId: string, realN
     const profile = await findProfile(userId, transaction);
     if (identity.realName === realName) return false;
     transaction.update(getIdentities().doc(userId), { realName });
-    const dependsOnName = profile !== undefined && isNameUnderVerification(profile);
+    const dependsOnName = profile !== undefined && hasIdCheck(profile);
     if (dependsOnName) transaction.update(getProfiles().doc(userId), UNVERIFIED);
     return dependsOnName;
   });

@@ -66,7 +66,7 @@ function getRoleQuotas({ viewer, filter }: CandidateSearch): [RoleGroup, number]
   if (filter !== 'everyone') return [[filter, PRIMARY_QUOTA]];
   return [
     [viewer.role === 'student' ? 'adviser' : 'student', PRIMARY_QUOTA],
-    [viewer.role, SECONDARY_QUOTA],
+    [viewer.role === 'student' ? 'student' : 'adviser', SECONDARY_QUOTA],
   ];
 }
 

@@ -1,5 +1,6 @@
 import type { Match, MatchFilter } from '@carrel/common/api/matches';
 import { addMilliseconds, DAY_MS } from '@carrel/common/duration';
+import { isLapsedRequest } from '@carrel/common/entities/connection';
 import { toPersonCard, type Profile } from '@carrel/common/entities/profile';
 import { MAX_MATCH_COUNT } from '@carrel/common/limits';
 import { isSuggestible } from '@carrel/common/rules/availability';
@@ -50,13 +51,15 @@ export async function listMatches(
   ]);
   if (!viewerVector) return [];
 
-  const connectedIds = connections.flatMap((connection) => connection.memberIds);
+  const connectedIds = connections
+    .filter((connection) => !isLapsedRequest(connection, now))
+    .flatMap((connection) => connection.memberIds);
   const excludedIds = new Set([viewerId, ...skippedIds, ...blockedIds, ...connectedIds]);
   const candidateIds = await findCandidateIds({ viewer, filter, excludedIds, now, readBucket });
   const vectors = await findGoalVectors(candidateIds.slice(0, SCORED_CANDIDATE_COUNT));
   const candidates = vectors.filter(({ modelName }) => modelName === viewerVector.modelName);
 
-  // The index lags behind profiles, so each winner is checked against its current profile.
+  // The index lags behind profiles, so each top-ranked candidate is checked against its current profile.
   const ranking = rankCandidates(viewerVector, candidates);
   const matches: Match[] = [];
   while (matches.length < MAX_MATCH_COUNT && ranking.length > 0) {

@@ -1,5 +1,6 @@
 import { ApiError } from '@carrel/common/api/endpoint';
 import type { Meetup } from '@carrel/common/entities/meetup';
+import type { Profile } from '@carrel/common/entities/profile';
 import { isAdult } from '@carrel/common/rules/age';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
@@ -68,13 +69,29 @@ export async function closeConnectionMeetups(connectionId: string): Promise<void
   await Promise.all(meetups.map(({ id }) => closeMeetupSilently(id)));
 }
 
-/** For a member who has just turned 18: cancels the meetups that they planned with minors. */
-export async function cancelMixedAgeMeetups(context: BackendContext, userId: string) {
+/** Cancels the member's meetups that are not yet checked in and whose members match `shouldCancel`. */
+async function cancelPlannedMeetups(
+  context: BackendContext,
+  userId: string,
+  shouldCancel: (members: Profile[]) => boolean,
+) {
   const meetups = await readQuery(queryOpenMeetups().where('memberIds', 'array-contains', userId));
   for (const { id, state, memberIds } of meetups) {
-    const members = await findProfiles(memberIds);
-    const adultCount = members.filter((member) => isAdult(member, context.now)).length;
-    if (adultCount === 1 && state !== 'checkedIn')
+    if (state !== 'checkedIn' && shouldCancel(await findProfiles(memberIds)))
       await closeMeetup(context, userId, id, 'cancelled');
   }
+}
+
+export function cancelMixedAgeMeetups(context: BackendContext, userId: string) {
+  return cancelPlannedMeetups(
+    context,
+    userId,
+    (members) => members.filter((member) => isAdult(member, context.now)).length === 1,
+  );
+}
+
+export function cancelUnverifiedMeetups(context: BackendContext, userId: string) {
+  return cancelPlannedMeetups(context, userId, (members) =>
+    members.some((member) => member.verificationMethod === null),
+  );
 }

@@ -4,6 +4,7 @@ import type { Connection } from '@carrel/common/entities/connection';
 import { isMeetupOpen, OPEN_MEETUP_STATES, type Meetup } from '@carrel/common/entities/meetup';
 import type { SystemMessageCode } from '@carrel/common/entities/message';
 import type { Profile } from '@carrel/common/entities/profile';
+import { isAdult } from '@carrel/common/rules/age';
 import { findStartTimeError, getCheckInWindow } from '@carrel/common/rules/meetups';
 import { VENUES, type Venue } from '@carrel/common/venues';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -76,6 +77,9 @@ export async function proposeMeetup(context: BackendContext, member: Profile, pr
   // This comes first: an age check at an arbitrary `startsAt` would disclose the partner's birth year.
   const errorCode = findStartTimeError(startsAt, venue.timeZone, now);
   if (errorCode) throw new ApiError(errorCode);
+  // Age groups change on 1 January, so an age check beyond it would also disclose that year.
+  if (!isAdult(member, now) && startsAt.getUTCFullYear() > now.getUTCFullYear())
+    throw new ApiError('meetup_next_year');
 
   const result = await runTransaction(async (transaction) => {
     const { connection } = await getEligiblePair(

@@ -11,14 +11,14 @@ interface RateCounter {
 }
 
 /**
- * Counts one use of `key` in the current fixed window and returns whether it is within the limit.
+ * Counts one use of `key` in the current fixed window and returns the window's count.
  * Incrementing before reading never admits too many, across instances, without a transaction.
  */
-export async function consumeRateLimit(
+export async function incrementRateCounter(
   { settings, now }: BackendContext,
   key: string,
-  { maxCount, windowSeconds }: RateLimit,
-): Promise<boolean> {
+  windowSeconds: number,
+): Promise<number> {
   const windowMs = windowSeconds * SECOND_MS;
   const windowIndex = Math.floor(now.getTime() / windowMs);
   const counterId = createKeyedHash(settings, 'rateLimit', `${key}:${windowIndex}`);
@@ -26,7 +26,12 @@ export async function consumeRateLimit(
   const expiresAt = new Date((windowIndex + 1) * windowMs);
   await reference.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
   const counter = await readDocument(reference);
-  return (counter?.count ?? 0) <= maxCount;
+  return counter?.count ?? 0;
+}
+
+/** Counts one use of `key` and returns whether it is within `limit`. */
+export async function consumeRateLimit(context: BackendContext, key: string, limit: RateLimit) {
+  return (await incrementRateCounter(context, key, limit.windowSeconds)) <= limit.maxCount;
 }
 
 export async function enforceRateLimit(context: BackendContext, key: string, limit: RateLimit) {

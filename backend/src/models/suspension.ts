@@ -24,6 +24,15 @@ export async function suspendAccount(
     transaction.update(getProfiles().doc(userId), { status: newStatus });
     return newStatus;
   });
+  await closeSuspendedAccount(context, userId, status);
+}
+
+/** The profile trigger repeats this with retries, in case the request that began it fails. */
+export async function closeSuspendedAccount(
+  context: BackendContext,
+  userId: string,
+  status: Suspension['status'],
+) {
   const removedPersona = status === 'deleting' ? { [userId]: null } : {};
   const connections = await readQuery(queryConnectionsOf(userId));
   await Promise.all(

@@ -21,8 +21,8 @@ interface DomainEvents {
   connectionAccepted: { connection: Connection };
   /** Declined, withdrawn, expired, left, blocked, or ended by a suspension. It can repeat. */
   connectionClosed: { connection: Connection };
-  /** From a trigger. `connection` is read after the count; `isRepeat` marks a redelivery. */
-  messageCounted: { connection: Connection; message: Message; isRepeat: boolean };
+  /** From a trigger, so it can repeat. `connection` is read after the count. */
+  messageCounted: { connection: Connection; message: Message; isOverRateLimit: boolean };
   revealRequested: MemberAction;
   revealWithdrawn: MemberAction;
   revealed: MemberAction;

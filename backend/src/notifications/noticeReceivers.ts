@@ -35,9 +35,14 @@ export const noticeReceivers: EventReceivers = {
     notifyPartner(context, { ...event, kind: 'revealRequested' }),
   revealed: (context, event) => notifyPartner(context, { ...event, kind: 'revealed' }),
 
-  async messageCounted(context, { connection, message, isRepeat }) {
-    if (isRepeat) return;
-    const { senderId: actorId, sentAt: createdAt } = message;
+  async messageCounted(context, { connection, message, isOverRateLimit }) {
+    if (isOverRateLimit) return;
+    const actorId = message.senderId;
+    // A late trigger must not move the notice back in time, where it would count as read.
+    const { lastMessage } = connection;
+    const createdAt = (
+      lastMessage?.kind === 'text' && lastMessage.senderId === actorId ? lastMessage : message
+    ).sentAt;
     await notifyPartner(context, { connection, actorId, kind: 'messageReceived', createdAt });
   },
 

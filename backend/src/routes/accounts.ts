@@ -37,9 +37,7 @@ export const accountRoutes = [
   defineRoute(createAccountEndpoint, ({ context, caller, input }) =>
     createAccount(context, caller, input),
   ),
-  defineRoute(confirmAdulthoodEndpoint, ({ context, caller }) =>
-    confirmAdulthood(context, caller.userId),
-  ),
+  defineRoute(confirmAdulthoodEndpoint, ({ context, caller }) => confirmAdulthood(context, caller)),
   defineRoute(requestDeletionEndpoint, ({ context, caller }) =>
     requestDeletion(context, caller.userId),
   ),

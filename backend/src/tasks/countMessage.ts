@@ -1,4 +1,3 @@
-import type { RateLimit } from '@carrel/common/api/endpoint';
 import { addMilliseconds, DAY_MS, SECOND_MS } from '@carrel/common/duration';
 import type { Message } from '@carrel/common/entities/message';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -6,22 +5,26 @@ import type { BackendContext } from '../context';
 import { findConnection, getConnections } from '../models/connections';
 import { createBatch, tryCreate } from '../models/database';
 import { findLatestMessage, syncPreview } from '../models/messages';
-import { consumeRateLimit } from '../models/rateLimits';
+import { incrementRateCounter } from '../models/rateLimits';
 import { getUsers } from '../models/users';
 
 // Longer than the 24 hours during which a trigger can be redelivered.
 const MARKER_LIFETIME_MS = 8 * DAY_MS;
-const SEND_RATE_LIMIT: RateLimit = { maxCount: 100, windowSeconds: 60 };
-const SEND_PAUSE_MS = 20 * SECOND_MS;
+const MAX_MESSAGES_PER_MINUTE = 100;
+const BASE_PAUSE_MS = 20 * SECOND_MS;
 
-/** Messages bypass the API, so their rate limit is a pause that the rules enforce. */
+/**
+ * Messages bypass the API, so their rate limit is a pause that the rules enforce. It grows by a
+ * second per excess message, because a batched write can hold many. Returns whether it paused.
+ */
 async function pauseFloodingSender(context: BackendContext, { senderId, sentAt }: Message) {
   // The window follows the send time, so a trigger backlog neither hides nor invents a flood.
-  if (await consumeRateLimit({ ...context, now: sentAt }, `messages:${senderId}`, SEND_RATE_LIMIT))
-    return;
-  await getUsers()
-    .doc(senderId)
-    .update({ sendPausedUntil: addMilliseconds(context.now, SEND_PAUSE_MS) });
+  const count = await incrementRateCounter({ ...context, now: sentAt }, `messages:${senderId}`, 60);
+  const excessCount = count - MAX_MESSAGES_PER_MINUTE;
+  if (excessCount <= 0) return false;
+  const sendPausedUntil = addMilliseconds(context.now, BASE_PAUSE_MS + excessCount * SECOND_MS);
+  await getUsers().doc(senderId).update({ sendPausedUntil });
+  return true;
 }
 
 /** Triggers repeat and overlap. The marker and the increment share a batch, so each message counts once. */
@@ -42,10 +45,11 @@ export async function countMessage(context: BackendContext, message: Message): P
     });
   const isRepeat = !(await tryCreate(batch.commit()));
 
-  const [connection] = await Promise.all([
+  const [connection, isOverRateLimit] = await Promise.all([
     findConnection(connectionId),
+    !isRepeat && pauseFloodingSender(context, message),
     syncPreview(connectionId, isRepeat ? undefined : lastMessage),
-    isRepeat ? undefined : pauseFloodingSender(context, message),
   ]);
-  if (connection) await context.emitEvent('messageCounted', { connection, message, isRepeat });
+  if (connection)
+    await context.emitEvent('messageCounted', { connection, message, isOverRateLimit });
 }

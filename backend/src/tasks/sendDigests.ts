@@ -9,6 +9,7 @@ import { findAuthRecord } from '../models/users';
 import type { Mail } from '../notifications/mailer';
 import { getTranslator } from '../notifications/translator';
 import { createUnsubscribeUrl } from '../notifications/unsubscribeLink';
+import { logError } from '../utils/logError';
 import { enqueueJob } from './jobs';
 import { sendMailJob } from './sendMail';
 
@@ -78,5 +79,5 @@ export async function sendDigests(context: BackendContext): Promise<void> {
     getNotices().where('digestDueAt', '<=', context.now).limit(NOTICE_BATCH_SIZE),
   );
   for (const userId of new Set(notices.map((notice) => notice.userId)))
-    await sendDigest(context, userId);
+    await sendDigest(context, userId).catch((error: unknown) => logError('sendDigest', error));
 }

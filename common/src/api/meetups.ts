@@ -52,6 +52,7 @@ export const proposeMeetupEndpoint = defineEndpoint({
     ...ELIGIBILITY_ERRORS,
     'venue_unknown',
     'meetup_date_invalid',
+    'meetup_next_year',
     'meetup_hours_invalid',
     'meetup_exists',
   ],

@@ -54,3 +54,8 @@ export function isRevealUnlocked(connection: Connection): boolean {
 export function isOpenRequest(connection: Connection, now: Date): boolean {
   return connection.state === 'pending' && connection.requestExpiresAt > now;
 }
+
+/** A request that nobody answered in time. The pair may be suggested to each other again. */
+export function isLapsedRequest(connection: Connection, now: Date): boolean {
+  return !connection.acceptedAt && !connection.closedBy && connection.requestExpiresAt <= now;
+}

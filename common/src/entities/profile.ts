@@ -40,8 +40,8 @@ export interface Profile {
   activeConnectionCount: number;
 }
 
-/** A moderator's review covers the name, so a new name resets a finished or pending review. */
-export function isNameUnderVerification(profile: Profile): boolean {
+/** True for an approved or pending ID check, which a new name or age group resets. */
+export function hasIdCheck(profile: Profile): boolean {
   return profile.verificationMethod === 'document' || profile.verification === 'pending';
 }
 

@@ -12,7 +12,7 @@ export function getAgeGroup(person: { adultFrom: Date }, now: Date): AgeGroup {
   return isAdult(person, now) ? 'adult' : 'minor';
 }
 
-/** The age groups that may see `person`. Indexes store this; `canSee` has the final word. */
+/** The age groups that may see `person`. Indexes store this; `canSee` is authoritative. */
 export function getAudiences(person: VisibilitySubject, now: Date): AgeGroup[] {
   if (person.status !== 'active') return [];
   if (!isAdult(person, now)) return ['minor'];
