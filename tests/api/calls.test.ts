@@ -82,6 +82,17 @@ describe('starting', () => {
     expect(await getCallState(callId)).toBe('ringing');
   });
 
+  test('a start that is repeated after a queue failure still times out', async () => {
+    const { alice, connectionId } = await createChat();
+    vi.spyOn(backend.dependencies.jobQueue, 'enqueue').mockRejectedValueOnce(
+      new Error('Queue unavailable.'),
+    );
+    await expect(startCall(alice, connectionId)).rejects.toMatchObject({ code: 'internal' });
+    const callId = await startCall(alice, connectionId);
+    await runJobsAfter(EXPECTED_RING_TIMEOUT_MS);
+    expect(await getCallState(callId)).toBe('missed');
+  });
+
   test('a person in a call is busy', async () => {
     const { bob } = await createActiveCall();
     const carol = await createMember();

@@ -67,7 +67,7 @@ export async function startCall(
   context: BackendContext,
   userId: string,
   { connectionId, mode }: { connectionId: string; mode: CallMode },
-): Promise<{ call: Call; isNew: boolean }> {
+): Promise<Call> {
   const connection = await getActiveConnection(userId, connectionId);
   for (const call of await listOpenCalls(connection)) await closeCallIfOverdue(context, call);
 
@@ -90,7 +90,7 @@ export async function startCall(
   });
   if (result.isNew)
     await context.emitEvent('partnerActed', { connection, actorId: userId, kind: 'callIncoming' });
-  return result;
+  return result.call;
 }
 
 export async function acceptCall(context: BackendContext, userId: string, callId: string) {

@@ -11,8 +11,9 @@ import { scheduleCallExpiry } from '../tasks/expireCall';
 
 export const callRoutes = [
   defineRoute(startCallEndpoint, async ({ context, caller, input }) => {
-    const { call, isNew } = await startCall(context, caller.userId, input);
-    if (isNew) await scheduleCallExpiry(context, call);
+    const call = await startCall(context, caller.userId, input);
+    // Also for an existing call, in case the request that created it failed to enqueue the job.
+    await scheduleCallExpiry(context, call);
     return { callId: call.id };
   }),
   defineRoute(acceptCallEndpoint, ({ context, caller, input }) =>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useIsForeground } from '../../hooks/useIsInView';
 import { usePartner } from '../../hooks/usePartner';
 import { callEndpoint } from '../../services/apiClient';
 import { announceToScreenReader } from '../../utils/announce';
@@ -17,8 +18,10 @@ import { useJoinCall } from './useJoinCall';
 const RING_VIBRATION_PATTERN_MS = [0, 800, 1200];
 
 function useRinger(isRinging: boolean, announcement: string): void {
+  // Android pauses timers in the background, so nothing would stop a vibration there.
+  const isForeground = useIsForeground();
   useEffect(() => {
-    if (!isRinging) return undefined;
+    if (!isRinging || !isForeground) return undefined;
     announceToScreenReader(announcement);
     Vibration.vibrate(RING_VIBRATION_PATTERN_MS, true);
     // Offline, the missed state never arrives to stop the vibration.
@@ -27,7 +30,7 @@ function useRinger(isRinging: boolean, announcement: string): void {
       clearTimeout(timer);
       Vibration.cancel();
     };
-  }, [isRinging, announcement]);
+  }, [isRinging, isForeground, announcement]);
 }
 
 interface IncomingCallScreenProps {
