@@ -93,6 +93,15 @@ describe('ranking', () => {
     });
   });
 
+  test('a rank below the top 30 follows people who move within and across bands', async () => {
+    const profiles = await populateShard(40);
+    const viewer = await createMemberWithXp(965);
+    await setXp(profiles[38], 990);
+    await setXp(profiles[39], 1500);
+    await setXp(profiles[0], 1100);
+    expect((await getLeaderboard(viewer)).ownEntry?.rank).toBe(38);
+  });
+
   test('people who were trimmed from a shard return when its leaders depart', async () => {
     const profiles = await populateShard(85);
     for (const profile of profiles.slice(0, 20)) await changeProfile(profile, { status: 'banned' });

@@ -8,11 +8,17 @@ import {
 import { isAdult } from '@carrel/common/rules/age';
 import { getAudiences, type AgeGroup } from '@carrel/common/rules/visibility';
 import { getWeekEnd, getWeekIndex } from '@carrel/common/rules/xp';
-import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, type WriteBatch } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { getCollection, readQuery } from './database';
 import { getProgressDocuments } from './progress';
 import { isWriteConflict } from './writeConflict';
+import {
+  buildHistogramChanges,
+  countPeopleAbove,
+  getHistogramFieldMask,
+  type XpHistogram,
+} from './xpHistogram';
 
 const SHARD_COUNT = 8;
 const REBUILT_LEADER_COUNT = LEADERBOARD_SIZE + 10;
@@ -21,9 +27,7 @@ const MAX_EMPTY_BUCKET_COUNT = 200;
 const XP_FIELDS = { week: 'weekXp', allTime: 'xp' } as const;
 
 /** One partition of a leaderboard's people. Partitioning spreads the writes over documents. */
-export interface LeaderboardShard {
-  /** The number of people by XP. It yields a rank without counting documents. */
-  histogram: Record<string, number>;
+export interface LeaderboardShard extends XpHistogram {
   /** XP by user id, for at least the shard's top LEADERBOARD_SIZE people. */
   leaders: Record<string, number>;
   expiresAt: Date | null;
@@ -45,10 +49,17 @@ function getShardId({ audience, universityId, period, time }: LeaderboardKey, sh
   return [audience, universityId ?? 'world', periodId, shardIndex].join('_');
 }
 
-export function getShardReferences(key: LeaderboardKey) {
-  return Array.from({ length: SHARD_COUNT }, (_, shardIndex) =>
+/** Reads the leaders, and only the part of each histogram that ranks `rankedXp`. */
+export async function readShards(
+  key: LeaderboardKey,
+  rankedXp: number,
+): Promise<LeaderboardShard[]> {
+  const references = Array.from({ length: SHARD_COUNT }, (_, shardIndex) =>
     getLeaderboardShards().doc(getShardId(key, shardIndex)),
   );
+  const fieldMask = ['leaders', 'expiresAt', ...getHistogramFieldMask(rankedXp)];
+  const snapshots = await getFirestore().getAll(...references, { fieldMask });
+  return snapshots.flatMap((snapshot) => (snapshot.data() as LeaderboardShard | undefined) ?? []);
 }
 
 /** Returns `progress` with the shards in which its owner belongs at `now`. */
@@ -82,12 +93,9 @@ export function writeShardChanges(batch: WriteBatch, before: Progress, after: Pr
       const newXp = getListedXp(after);
       if (oldXp === newXp) continue;
 
-      const histogram: Record<string, FieldValue> = {};
-      if (oldXp !== null) histogram[oldXp] = FieldValue.increment(-1);
-      if (newXp !== null) histogram[newXp] = FieldValue.increment(1);
       const { lastAwardedAt } = newXp === null ? before : after;
       const changes = {
-        histogram,
+        ...buildHistogramChanges(oldXp, newXp),
         leaders: { [after.userId]: newXp ?? FieldValue.delete() },
         expiresAt: period === 'week' ? getWeekEnd(lastAwardedAt) : null,
       };
@@ -100,18 +108,13 @@ function listAffectedShardIds(period: LeaderboardPeriod, before: Progress, after
   return [...new Set([...before.shardIds[period], ...after.shardIds[period]])];
 }
 
-export function countPeopleAbove(shards: LeaderboardShard[], xp: number): number {
-  return shards
-    .flatMap(({ histogram }) => Object.entries(histogram))
-    .filter(([bucketXp]) => Number(bucketXp) > xp)
-    .reduce((total, [, personCount]) => total + personCount, 0);
-}
-
 /** True if the shard has grown too large, or if departures have left a gap among its leaders. */
 function needsRebuild(shard: LeaderboardShard): boolean {
   const leaderXps = Object.values(shard.leaders).sort((first, second) => second - first);
   const cutoffXp = leaderXps[LEADERBOARD_SIZE - 1] ?? 0;
-  const emptyBuckets = Object.values(shard.histogram).filter((personCount) => personCount === 0);
+  const emptyBuckets = Object.values(shard.buckets ?? {}).filter(
+    (personCount) => personCount === 0,
+  );
   return (
     leaderXps.length > MAX_LEADER_COUNT ||
     emptyBuckets.length > MAX_EMPTY_BUCKET_COUNT ||
@@ -131,10 +134,12 @@ async function rebuildShardIfNeeded(shardId: string, period: LeaderboardPeriod, 
       .orderBy(xpField, 'desc')
       .limit(REBUILT_LEADER_COUNT),
   );
-  const buckets = Object.entries(shard.histogram).filter(([, personCount]) => personCount !== 0);
+  const buckets = Object.entries(shard.buckets ?? {}).filter(
+    ([, personCount]) => personCount !== 0,
+  );
   const changes = {
     leaders: Object.fromEntries(leaders.map((leader) => [leader.userId, leader[xpField]])),
-    histogram: Object.fromEntries(buckets),
+    buckets: Object.fromEntries(buckets),
   };
   try {
     await snapshot.ref.update(changes, { lastUpdateTime: snapshot.updateTime });

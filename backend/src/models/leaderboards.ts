@@ -11,10 +11,10 @@ import { canSee, getAgeGroup } from '@carrel/common/rules/visibility';
 import { getWeekXp } from '@carrel/common/rules/xp';
 import type { BackendContext } from '../context';
 import { getBlockedIds } from './blocks';
-import { readDocuments } from './database';
-import { countPeopleAbove, getShardReferences, type LeaderboardShard } from './leaderboardShards';
+import { readShards, type LeaderboardShard } from './leaderboardShards';
 import { findProfiles } from './profiles';
 import { getProgress } from './progress';
+import { countPeopleAbove } from './xpHistogram';
 
 type UnrankedEntry = Omit<LeaderboardEntry, 'rank'>;
 
@@ -65,18 +65,18 @@ export async function getLeaderboard(
   if (scope === 'university' && !viewer.universityId) throw new ApiError('university_required');
   const universityId = scope === 'university' ? viewer.universityId : null;
   const audience = getAgeGroup(viewer, now);
-  const [shards, progress, blockedIds] = await Promise.all([
-    readDocuments(getShardReferences({ audience, universityId, period, time: now })),
+  const [progress, blockedIds] = await Promise.all([
     getProgress(viewer.userId),
     getBlockedIds(viewer.userId),
   ]);
+  const ownXp = period === 'week' ? getWeekXp(progress, now) : progress.xp;
+  const shards = await readShards({ audience, universityId, period, time: now }, ownXp);
   const { visibleEntries, hiddenLeaders } = await partitionLeaders(shards, {
     viewer,
     blockedIds,
     now,
   });
 
-  const ownXp = period === 'week' ? getWeekXp(progress, now) : progress.xp;
   if (!progress.isListed || ownXp === 0)
     return { entries: rankEntries(visibleEntries), ownEntry: null };
 
