@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+// Half of an emoji, as cut text can contain. It has no UTF-8 form, so Firestore rejects it.
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
 /** Counts Unicode code points, the unit of every text limit in the app and in the rules. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -10,6 +13,7 @@ export function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
+    .overwrite((text) => text.replace(LONE_SURROGATE, '\ufffd'))
     .refine((text) => countCharacters(text) <= maxLength, 'tooLong');
 }
 

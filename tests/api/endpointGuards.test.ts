@@ -23,7 +23,9 @@ describe.each(ENDPOINTS)('$path', ({ path, access, maxBodyBytes = 16 * 1024 }) =
     // Midnight starts every window, so both requests fall into the same one.
     backend.setTime(new Date(Math.ceil(Date.now() / DAY_MS) * DAY_MS));
     await postJson(path, null, moderator.token);
-    const { docs } = await getCollection('rateLimits').where('count', '==', 1).get();
+    const { docs } = await getCollection('rateLimits')
+      .where('expiresAt', '>', backend.getTime())
+      .get();
     await Promise.all(docs.map(({ ref }) => ref.update({ count: 1_000_000 })));
     expect((await postJson(path, null, moderator.token)).status).toBe(429);
   });

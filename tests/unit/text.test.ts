@@ -1,6 +1,6 @@
 import { emailSchema } from '@carrel/common/api/accounts';
 import { resolveLanguage } from '@carrel/common/languages';
-import { normalizeDigits } from '@carrel/common/text';
+import { createTextSchema, normalizeDigits } from '@carrel/common/text';
 import { expect, test } from 'vitest';
 
 test.each(['٢٠٠٤', '۲۰۰۴', '२००४', '২০০৪', '௨௦௦௪', '౨౦౦౪', '๒๐๐๔', '２００４', '2004'])(
@@ -23,4 +23,8 @@ test.each([
   [['eu'], 'en'],
 ])('device languages %j resolve to %s', (tags, expected) => {
   expect(resolveLanguage(tags)).toBe(expected);
+});
+
+test('half an emoji is replaced and a whole one is kept', () => {
+  expect(createTextSchema(10).parse('😀\ud83d')).toBe('😀\ufffd');
 });

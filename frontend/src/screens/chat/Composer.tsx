@@ -1,5 +1,5 @@
 import { getPartnerId, type Connection } from '@carrel/common/entities/connection';
-import { buildTextMessage } from '@carrel/common/entities/message';
+import { buildTextMessage, messageBodySchema } from '@carrel/common/entities/message';
 import { MAX_MESSAGE_LENGTH } from '@carrel/common/limits';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
@@ -28,7 +28,7 @@ export function Composer({ connection }: { connection: Connection }) {
         id: randomUUID(),
         connectionId: connection.id,
         senderId: userId,
-        body: draft.trim(),
+        body: messageBodySchema.parse(draft),
         language,
       };
       await outbox.add(buildTextMessage(fields, new Date()));
