@@ -1,4 +1,5 @@
 import { offsetPosition, snapToCell } from '@carrel/common/rules/grid';
+import type { Page } from '@playwright/test';
 import { createVisibleMember } from '../support/map';
 import { createMember, VERIFIED } from '../support/members';
 import { getButton, getText, openTab } from './support/actions';
@@ -7,6 +8,10 @@ import { expect, test } from './support/fixtures';
 import { buildLocationOptions, denyLocation, getPin } from './support/map';
 
 const CAPE_TOWN = snapToCell({ lat: -33.93, lng: 18.44 });
+
+function waitForPanel(page: Page, name: string) {
+  return expect(page.getByRole('region', { name })).toBeInViewport({ ratio: 1 });
+}
 
 test('audit: map', async ({ openApp }) => {
   const createNeighbour = (northKm: number, eastKm: number, options = {}) =>
@@ -24,15 +29,15 @@ test('audit: map', async ({ openApp }) => {
   await expect(page.getByTestId('map')).toContainText('Cape Town');
   await auditScreen(page, 'map-pins');
   await getPin(page, mentor).click();
-  await getButton(page, 'Connect').hover();
+  await waitForPanel(page, mentor.pseudonym);
   await auditScreen(page, 'map-card');
   await getButton(page, 'Close').click();
   await getButton(page, 'People here: 3').click();
-  await expect(page.getByRole('heading', { name: 'People here: 3' })).toBeVisible();
+  await waitForPanel(page, 'People here: 3');
   await getButton(page, 'Close').click();
   await page.getByRole('radio', { name: '25 km' }).click();
   await getButton(page, 'People nearby: 6').click();
-  await getButton(page, 'Close').hover();
+  await waitForPanel(page, 'People nearby: 6');
   await auditScreen(page, 'map-list');
   await getButton(page, 'Close').click();
   await page.getByRole('radio', { name: 'Mentors' }).click();
