@@ -82,9 +82,10 @@ test('a student withdraws from their list of applications', async ({ openApp }) 
   await page.getByRole('radio', { name: 'My applications' }).click();
   await getButton(page, /^Soil samples · Applied/).click();
   await getButton(page, 'Withdraw').click();
-  await expect(getButton(page, 'Apply')).toBeVisible();
+  await getButton(page.getByRole('dialog'), 'Withdraw').click();
+  await expect(getText(page, 'Withdrawn')).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Find an opening')).toBeVisible();
+  await expect(getButton(page, /^Soil samples · Withdrawn/)).toBeVisible();
 });
 
 test('with seats left, an accepted applicant moves to the accepted list', async ({ openApp }) => {

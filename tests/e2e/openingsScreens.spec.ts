@@ -29,6 +29,8 @@ test('audit: openings for a student', async ({ openApp }) => {
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Withdraw')).toBeVisible();
   await auditScreen(page, 'openings-applied');
+  await getButton(page, 'Withdraw').click();
+  await auditScreen(page, 'openings-withdraw');
 });
 
 test('audit: openings for a professor', async ({ openApp }) => {

@@ -85,12 +85,13 @@ export async function submitApplication(
     if (!isOpeningOpen(opening, now)) throw new ApiError('opening_closed');
     if (answers.length !== opening.questions.length) throw new ApiError('invalid_request');
     const previous = await findApplication({ openingId, studentId }, transaction);
-    if (previous?.state === 'closed') throw new ApiError('request_closed');
-    if (previous && previous.state !== 'withdrawn') return null;
+    if (previous?.state === 'pending' || previous?.state === 'accepted') return null;
+    // A second application would overwrite answers that a report needs as evidence.
+    if (previous) throw new ApiError('request_closed');
     if (!isVerifiedProfessor(professor) || !isAcceptingRequests(professor))
       throw new ApiError('person_unavailable');
     const application = buildApplication(opening, { studentId, answers, createdAt: now });
-    transaction.set(getApplicationReference(application), application);
+    transaction.create(getApplicationReference(application), application);
     return application;
   });
   if (!newApplication) return;

@@ -62,9 +62,7 @@ export async function listAppliedOpenings(
 ): Promise<Page<OpeningView>> {
   const page = await readPageByCreation(queryApplicationsBy(student.userId), { cursor });
   const openings = await readDocuments(
-    page.items
-      .filter(({ state }) => state !== 'withdrawn')
-      .map(({ openingId }) => getOpenings().doc(openingId)),
+    page.items.map(({ openingId }) => getOpenings().doc(openingId)),
   );
   return { ...page, items: await getStudentViews(student, openings, now) };
 }

@@ -12,7 +12,7 @@ import {
 import { acceptApplicant, applyToOpening, buildNewOpening } from '../openings';
 import type { Participants } from './participants';
 
-/** Leaves an accepted, a declined and a pending application. */
+/** Leaves an accepted, a declined, a withdrawn and a pending application. */
 export async function exerciseOpenings({ student, professor }: Participants) {
   async function postAndApply() {
     const reference = await professor.call(postOpeningEndpoint, buildNewOpening());
@@ -27,10 +27,9 @@ export async function exerciseOpenings({ student, professor }: Participants) {
   await professor.call(declineApplicationEndpoint, { ...declined, studentId: student.userId });
   await professor.call(closeOpeningEndpoint, declined);
 
-  const pending = await postAndApply();
-  await student.call(withdrawApplicationEndpoint, pending);
-  await applyToOpening(student, pending.openingId);
+  await student.call(withdrawApplicationEndpoint, await postAndApply());
 
+  const pending = await postAndApply();
   await student.call(getOpeningEndpoint, pending);
   await student.call(listRankedOpeningsEndpoint, {});
   await student.call(listAppliedOpeningsEndpoint, {});

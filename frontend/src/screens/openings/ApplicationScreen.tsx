@@ -30,11 +30,7 @@ function ApplicationForm({ opening }: { opening: OpeningView }) {
   const { guardText, warningDialog } = useIdentityWarning('send');
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(submitApplicationEndpoint.request),
-    defaultValues: {
-      openingId: opening.id,
-      // A withdrawn application keeps its answers, so applying again starts from them.
-      answers: opening.application?.answers ?? opening.questions.map(() => ''),
-    },
+    defaultValues: { openingId: opening.id, answers: opening.questions.map(() => '') },
   });
   const submission = useEndpointMutation(submitApplicationEndpoint, {
     invalidates: OPENING_QUERY_ENDPOINTS,

@@ -13,7 +13,6 @@ interface OpeningDetailsProps {
 export function OpeningDetails({ opening, isInitiallyOpen }: OpeningDetailsProps) {
   const { t } = useTranslation();
   const { description, questions, application } = opening;
-  const hasApplied = application !== null && application.state !== 'withdrawn';
   return (
     <>
       <OpeningSummary opening={opening} />
@@ -22,7 +21,7 @@ export function OpeningDetails({ opening, isInitiallyOpen }: OpeningDetailsProps
       </FoldingSection>
       {questions.length > 0 && (
         <FoldingSection title={t('openings.questions')} isInitiallyOpen={isInitiallyOpen}>
-          <QuestionList questions={questions} answers={hasApplied ? application.answers : null} />
+          <QuestionList questions={questions} answers={application?.answers} />
         </FoldingSection>
       )}
     </>
@@ -31,7 +30,7 @@ export function OpeningDetails({ opening, isInitiallyOpen }: OpeningDetailsProps
 
 interface QuestionListProps {
   questions: string[];
-  answers: string[] | null;
+  answers?: string[];
 }
 
 export function QuestionList({ questions, answers }: QuestionListProps) {

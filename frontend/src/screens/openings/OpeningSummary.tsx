@@ -14,6 +14,7 @@ const TAG_PROPS_BY_STATE = {
   pending: { tone: 'accent', icon: 'time-outline' },
   accepted: { tone: 'success', icon: 'checkmark-circle' },
   closed: { tone: 'muted', icon: 'remove-circle-outline' },
+  withdrawn: { tone: 'muted', icon: 'close-circle-outline' },
 } as const;
 
 /** The seats and deadline as one line, and the tag for the viewer's application or applicants. */
@@ -33,7 +34,7 @@ export function useOpeningStatus(opening: OpeningView) {
       const label = t('openings.applicantCount', { total: pendingCount });
       return { label, tone: 'accent', icon: 'people' } as const;
     }
-    if (!application || application.state === 'withdrawn') return null;
+    if (!application) return null;
     const label = t(`openings.states.${application.state}`);
     return { label, ...TAG_PROPS_BY_STATE[application.state] };
   }

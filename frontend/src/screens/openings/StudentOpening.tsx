@@ -1,12 +1,13 @@
 import { withdrawApplicationEndpoint, type OpeningView } from '@carrel/common/api/openings';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppPressable } from '../../components/AppPressable';
 import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SafetyMenu } from '../../components/SafetyMenu';
 import { StackScreen } from '../../components/StackScreen';
 import { VerificationTag } from '../../components/VerificationTag';
-import { useToast } from '../../contexts/ToastContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { joinDetails } from '../../utils/formatters';
@@ -49,27 +50,43 @@ export function StudentOpening({ opening }: { opening: OpeningView }) {
 function ApplicationAction({ opening }: { opening: OpeningView }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { showError } = useToast();
-  const withdraw = useEndpointMutation(withdrawApplicationEndpoint, {
-    invalidates: OPENING_QUERY_ENDPOINTS,
-    onError: showError,
-  });
-  const reference = { openingId: opening.id };
-  const state = opening.application?.state;
-
-  if (state === 'accepted') return <OpenChatButton partnerId={opening.professor.userId} />;
-  if (state === 'closed' || !opening.isOpen) return null;
-  return state === 'pending' ? (
-    <ActionButton
-      variant="quiet"
-      label={t('common.withdraw')}
-      isBusy={withdraw.isPending}
-      onPress={() => withdraw.mutate(reference)}
-    />
-  ) : (
+  const { id: openingId, application, professor, isOpen } = opening;
+  if (application?.state === 'accepted') return <OpenChatButton partnerId={professor.userId} />;
+  if (application?.state === 'pending') return <WithdrawButton opening={opening} />;
+  if (application || !isOpen) return null;
+  return (
     <ActionButton
       label={t('openings.apply')}
-      onPress={() => navigation.navigate('Application', reference)}
+      onPress={() => navigation.navigate('Application', { openingId })}
     />
+  );
+}
+
+function WithdrawButton({ opening }: { opening: OpeningView }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
+  const withdrawal = useEndpointMutation(withdrawApplicationEndpoint, {
+    invalidates: OPENING_QUERY_ENDPOINTS,
+    onSuccess: closeDialog,
+  });
+  return (
+    <>
+      <ActionButton
+        variant="quiet"
+        label={t('common.withdraw')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('common.withdraw')}
+          message={t('openings.withdrawExplanation')}
+          confirmLabel={t('common.withdraw')}
+          mutation={withdrawal}
+          onConfirm={() => withdrawal.mutate({ openingId: opening.id })}
+          onClose={closeDialog}
+        />
+      )}
+    </>
   );
 }
