@@ -3,6 +3,7 @@ import { FEATURES } from '@carrel/backend/features/index';
 import { getCoachSessions } from '@carrel/backend/models/coachSessions';
 import { readQuery } from '@carrel/backend/models/database';
 import { DAILY_CALL_LIMITS } from '@carrel/backend/models/modelAllowance';
+import { readResume } from '@carrel/backend/models/resumeReviews';
 import {
   answerInterviewEndpoint,
   askCoachEndpoint,
@@ -64,6 +65,16 @@ describe('résumé', () => {
     await expect(member.call(readResumeEndpoint, { pdfBase64 })).rejects.toMatchObject({
       code: 'pdf_too_large',
     });
+  });
+
+  test.each([
+    ["a person's second", ['same', 'same']],
+    ["an instance's thirteenth", Array.from({ length: 13 }, (_, index) => `user${index}`)],
+  ])('%s simultaneous upload is rate limited', async (_name, userIds) => {
+    const errors = await Promise.all(
+      userIds.map((userId) => readResume(userId, '').catch((error) => error)),
+    );
+    expect(errors.slice(-2)).toMatchObject([{ code: 'pdf_empty' }, { code: 'rate_limited' }]);
   });
 
   test('a review is stored with its score, sections and rewrites', async () => {

@@ -1,5 +1,9 @@
 import { buildSessionFields, getCoachSessions } from '@carrel/backend/models/coachSessions';
-import { askCoachEndpoint } from '@carrel/common/api/coach';
+import {
+  answerInterviewEndpoint,
+  askCoachEndpoint,
+  startInterviewEndpoint,
+} from '@carrel/common/api/coach';
 import { randomUUID } from 'node:crypto';
 import { addresses } from '../support/addresses';
 import { backend } from '../support/backend';
@@ -43,6 +47,27 @@ test('a mock interview resumes after a restart and ends with a summary', async (
   }
   await expect(getText(page, 'Summary')).toBeVisible();
   await expect(page.getByRole('img', { name: /^Score .\d+\/10\D/ })).toHaveCount(5);
+});
+
+test('an answer that is stored after the app closed is not the next draft', async ({ openApp }) => {
+  const member = await createMember();
+  const { sessionId } = await member.call(startInterviewEndpoint, {
+    role: 'Nurse',
+    level: 'entry',
+  });
+  const interviewPath = `/coach/interview/${sessionId}`;
+  const page = await openApp(member, interviewPath);
+  await page.route(`**${answerInterviewEndpoint.path}`, () => undefined);
+  await typeAndSend(page, 'I like people.');
+  await page.goto('/coach');
+  await member.call(answerInterviewEndpoint, {
+    sessionId,
+    questionIndex: 0,
+    answer: 'I like people.',
+  });
+  await page.goto(interviewPath);
+  await expect(getText(page, /Question .2\/5/)).toBeVisible();
+  await expect(getField(page, 'Message')).toHaveValue('');
 });
 
 test('an Explore answer is displayed while it is being written', async ({ openApp }) => {

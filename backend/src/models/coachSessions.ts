@@ -28,5 +28,6 @@ export async function findOwnSession(userId: string, sessionId: string, transact
 }
 
 export async function deleteCoachSession(userId: string, sessionId: string): Promise<void> {
-  if (await findOwnSession(userId, sessionId)) await getCoachSessions().doc(sessionId).delete();
+  if (!(await findOwnSession(userId, sessionId))) throw new ApiError('not_found');
+  await getCoachSessions().doc(sessionId).delete();
 }

@@ -4,7 +4,7 @@ import type { BackendContext } from '../context';
 import { consumeRateLimit } from './rateLimits';
 
 /** Model calls per person and UTC day. Separate, so that using the coach never stops translation. */
-export const DAILY_CALL_LIMITS = { translation: 2000, coach: 100 };
+export const DAILY_CALL_LIMITS = { translation: 2000, coach: 100, embedding: 100 };
 
 export async function consumeModelAllowance(
   context: BackendContext,

@@ -1,4 +1,5 @@
 import type { ResumeInput } from '@carrel/common/api/coach';
+import { ApiError } from '@carrel/common/api/endpoint';
 import type { Profile } from '@carrel/common/entities/profile';
 import { randomUUID } from 'node:crypto';
 import type { BackendContext } from '../context';
@@ -7,11 +8,22 @@ import { buildSessionFields, getCoachSessions, toCoachProfile } from './coachSes
 import { getIdentity } from './identities';
 import { consumeModelAllowance } from './modelAllowance';
 
+/** Uploads wait in memory for the PDF thread, so an instance admits this many, one per person. */
+const MAX_PENDING_UPLOAD_COUNT = 12;
+const uploadingUserIds = new Set<string>();
+
 /** Returns the text as the model would receive it. The file is not stored. */
 export async function readResume(userId: string, pdfBase64: string): Promise<string> {
-  const { readPdfText } = await import('../resume/readPdfText');
-  const { realName } = await getIdentity(userId);
-  return redactResume(await readPdfText(Buffer.from(pdfBase64, 'base64')), realName);
+  if (uploadingUserIds.has(userId) || uploadingUserIds.size >= MAX_PENDING_UPLOAD_COUNT)
+    throw new ApiError('rate_limited');
+  uploadingUserIds.add(userId);
+  try {
+    const { readPdfText } = await import('../resume/readPdfText');
+    const { realName } = await getIdentity(userId);
+    return redactResume(await readPdfText(Buffer.from(pdfBase64, 'base64')), realName);
+  } finally {
+    uploadingUserIds.delete(userId);
+  }
 }
 
 /** Returns the id of the new session. */

@@ -19,6 +19,8 @@ const THREAD_SCRIPT = `
   import(moduleUrl).then(({ WorkerMessageHandler }) => WorkerMessageHandler.initializeFromPort(port));
 `;
 
+class MemoryLimitError extends Error {}
+
 type PdfTask<Result> = (worker: PDFWorker) => Promise<Result>;
 
 async function runInNewThread<Result>(task: PdfTask<Result>): Promise<Result> {
@@ -36,22 +38,30 @@ async function runInNewThread<Result>(task: PdfTask<Result>): Promise<Result> {
   // `resourceLimits` does not cover the ArrayBuffers that decompression fills, so RSS is polled.
   const maxRssBytes = process.memoryUsage.rss() + MAX_MEMORY_GROWTH_BYTES;
   const deadline = performance.now() + TIMEOUT_MS;
-  const watchdog = setInterval(() => {
-    if (process.memoryUsage.rss() > maxRssBytes || performance.now() > deadline)
-      void thread.terminate();
-  }, MEMORY_CHECK_INTERVAL_MS);
+  let watchdog: NodeJS.Timeout | undefined;
 
   try {
     return await new Promise<Result>((resolve, reject) => {
+      watchdog = setInterval(() => {
+        if (process.memoryUsage.rss() > maxRssBytes) reject(new MemoryLimitError());
+        if (performance.now() > deadline) reject(new Error(`Parsing exceeded ${TIMEOUT_MS} ms.`));
+      }, MEMORY_CHECK_INTERVAL_MS);
       thread.on('error', reject);
-      thread.on('exit', () =>
-        reject(new Error('The PDF thread exceeded its time or memory limit.')),
-      );
       task(worker).then(resolve, reject);
     });
   } finally {
     clearInterval(watchdog);
     await thread.terminate();
+  }
+}
+
+/** RSS also grows with other requests, so a file fails only if it exceeds the limit twice. */
+async function runWithMemoryRetry<Result>(task: PdfTask<Result>): Promise<Result> {
+  try {
+    return await runInNewThread(task);
+  } catch (error) {
+    if (error instanceof MemoryLimitError) return runInNewThread(task);
+    throw error;
   }
 }
 
@@ -62,7 +72,7 @@ let queueTail: Promise<unknown> = Promise.resolve();
  * instance also serves every other route.
  */
 export function runWithPdfWorker<Result>(task: PdfTask<Result>): Promise<Result> {
-  const result = queueTail.then(() => runInNewThread(task));
+  const result = queueTail.then(() => runWithMemoryRetry(task));
   queueTail = Promise.allSettled([result]).then(() => undefined);
   return result;
 }

@@ -93,7 +93,6 @@ export const deleteCoachSessionEndpoint = defineEndpoint({
   access: 'member',
   request: sessionReferenceSchema,
   reply: emptySchema,
-  isIdempotent: true,
 });
 
 export type ResumeInput = z.infer<typeof reviewResumeEndpoint.request>;

@@ -71,9 +71,12 @@ function Interview({ session }: { session: InterviewSession }) {
       offlineMessage={t('coach.offline')}
     >
       <View style={[layout.tightStack, styles.progress]}>
-        <AppText variant="detail" tone="muted" numberOfLines={1}>
-          {joinDetails([session.input, t(`coach.levels.${level}`)])}
-        </AppText>
+        <View style={[layout.wrap, styles.setup]}>
+          <AppText variant="detail" tone="muted" numberOfLines={1} style={layout.shrink}>
+            {joinDetails([session.input, t(`coach.levels.${level}`)])}
+          </AppText>
+          <ModelNote modelLabel={session.modelLabel} />
+        </View>
         <ProgressBar
           label={t('coach.kinds.interview')}
           value={turns.length}
@@ -81,7 +84,6 @@ function Interview({ session }: { session: InterviewSession }) {
         />
       </View>
       <Transcript>
-        <ModelNote modelLabel={session.modelLabel} />
         {questions.slice(0, questionIndex + 1).map((question, index) => (
           <QuestionBlock key={index} index={index} question={question} turn={turns[index]} />
         ))}
@@ -108,4 +110,7 @@ export function InterviewScreen() {
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  setup: { justifyContent: 'space-between' },
+});

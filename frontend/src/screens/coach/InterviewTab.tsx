@@ -6,28 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { RequestButton } from './RequestButton';
 import { StartPage } from './StartPage';
+import type { SessionLauncher } from './useSessionLauncher';
 
 const DEFAULT_SETUP: InterviewSetup = { role: '', level: 'internship' };
 
-export function InterviewTab() {
+export function InterviewTab({ creation, openSession }: SessionLauncher<InterviewSetup>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(startInterviewEndpoint.request),
     defaultValues: DEFAULT_SETUP,
   });
   const { field: levelField } = useController({ control, name: 'level' });
-  const openInterview = (sessionId: string) => navigation.navigate('Interview', { sessionId });
-  const creation = useEndpointMutation(startInterviewEndpoint, {
-    onSuccess: ({ sessionId }) => navigation.isFocused() && openInterview(sessionId),
-  });
 
   return (
-    <StartPage kind="interview" onOpenSession={openInterview}>
+    <StartPage kind="interview" onOpenSession={openSession}>
       <FormTextField control={control} name="role" label={t('coach.role')} />
       <Section caption={t('coach.level')}>
         <ChipGroup

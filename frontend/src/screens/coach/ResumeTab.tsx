@@ -1,20 +1,23 @@
-import { MAX_JOB_LENGTH, MAX_RESUME_LENGTH, reviewResumeEndpoint } from '@carrel/common/api/coach';
+import {
+  MAX_JOB_LENGTH,
+  MAX_RESUME_LENGTH,
+  reviewResumeEndpoint,
+  type ResumeInput,
+} from '@carrel/common/api/coach';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDraft } from '../../hooks/useDraft';
-import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { PdfUpload } from './PdfUpload';
 import { RequestButton } from './RequestButton';
 import { StartPage } from './StartPage';
+import type { SessionLauncher } from './useSessionLauncher';
 
-export function ResumeTab() {
+export function ResumeTab({ creation, openSession }: SessionLauncher<ResumeInput>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { draft: text, setDraft: setTextDraft } = useDraft('coach/resume');
   const { draft: job, setDraft: setJobDraft } = useDraft('coach/job');
   const { control, handleSubmit, setValue, subscribe } = useForm({
@@ -34,13 +37,8 @@ export function ResumeTab() {
     [subscribe, setTextDraft, setJobDraft],
   );
 
-  const openReview = (sessionId: string) => navigation.navigate('ResumeReview', { sessionId });
-  const review = useEndpointMutation(reviewResumeEndpoint, {
-    onSuccess: ({ sessionId }) => navigation.isFocused() && openReview(sessionId),
-  });
-
   return (
-    <StartPage kind="resume" onOpenSession={openReview}>
+    <StartPage kind="resume" onOpenSession={openSession}>
       <PdfUpload
         hasExistingText={text.trim() !== ''}
         onText={(pdfText) => setValue('text', pdfText, { shouldValidate: true })}
@@ -65,8 +63,8 @@ export function ResumeTab() {
       />
       <RequestButton
         label={t('coach.review')}
-        mutation={review}
-        onPress={handleSubmit((values) => review.mutate(values))}
+        mutation={creation}
+        onPress={handleSubmit((values) => creation.mutate(values))}
       />
     </StartPage>
   );

@@ -39,7 +39,7 @@ export function useExploreChat() {
     turns: question === null ? storedTurns : [...storedTurns, { question, answer: partialAnswer }],
     /** Null returns to the start page. */
     openSession: (newSessionId: string | null) => {
-      composer.reset();
+      composer.resetRequest();
       setSessionId(newSessionId);
     },
   };
