@@ -138,14 +138,14 @@ test('a pin is shown exactly when no age rule, block or reveal stands between tw
   await fc.assert(property, { examples, numRuns: examples.length + 40 });
 });
 
-test('in a crowd of any density, the pins are the nearest hundred', async () => {
+test('at any density, the pins are the nearest hundred', async () => {
   const viewer = await createMember();
   const template = { ...(await getProfile(viewer)), mapVisible: true };
 
-  async function writeCrowd(positions: Position[]) {
+  async function writeVisiblePeople(positions: Position[]) {
     const batch = createBatch();
     for (const [index, position] of positions.entries()) {
-      const profile = { ...template, userId: `crowd-${index}` };
+      const profile = { ...template, userId: `person-${index}` };
       batch.set(getProfiles().doc(profile.userId), profile);
       batch.set(getPings().doc(profile.userId), buildPing(profile, position, backend.getTime()));
     }
@@ -161,7 +161,7 @@ test('in a crowd of any density, the pins are the nearest hundred', async () => 
       ),
     );
   const property = fc.asyncProperty(caseArbitrary, async ([origin, positions]) => {
-    await writeCrowd(positions);
+    await writeVisiblePeople(positions);
     const expectedDistances = positions
       .map((position) => getDistanceKm(snapToCell(origin), snapToCell(position)))
       .filter((distanceKm) => distanceKm <= 5)

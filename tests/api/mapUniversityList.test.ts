@@ -38,9 +38,14 @@ test('a verified mentor finds no minor', async () => {
   );
 });
 
-test('a minor finds only minors and verified mentors or professors', async () => {
+test('a minor without a checked ID finds no minor', async () => {
+  await createMember({ birthYear: getBirthYear(16) });
+  expect(await listMemberIds(await createMember({ birthYear: getBirthYear(16) }))).toEqual([]);
+});
+
+test('a verified minor finds only minors and verified mentors or professors', async () => {
   const [viewer, minor, mentor] = await Promise.all([
-    createMember({ birthYear: getBirthYear(16) }),
+    createMember({ birthYear: getBirthYear(16), profile: VERIFIED }),
     createMember({ birthYear: getBirthYear(17) }),
     createMember({ role: 'mentor', profile: VERIFIED }),
     createMember({ role: 'mentor' }),

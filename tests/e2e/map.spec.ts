@@ -81,3 +81,13 @@ test('dragging moves the map, and the recentre button moves it back', async ({ o
   await getButton(page, 'Centre on me').click();
   await expect.poll(getMarkerX).toBeCloseTo(initialX, 0);
 });
+
+// The production build has no MapView, so there the person is a list row instead of a pin.
+test('a wider radius shows a person further away', { tag: '@production' }, async ({ openApp }) => {
+  const seoul = { lat: 37.46, lng: 126.952 };
+  const peer = await createVisibleMember(offsetPosition(seoul, 10, 0));
+  const page = await openApp(await createMember(), '/map', buildLocationOptions(seoul));
+  await expect(getText(page, /Nobody nearby/)).toBeVisible();
+  await page.getByRole('radio', { name: '25 km' }).click();
+  await expect(getButton(page, new RegExp(`^${peer.pseudonym} · Student`))).toBeVisible();
+});

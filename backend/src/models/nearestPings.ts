@@ -3,8 +3,8 @@ import type { Query } from 'firebase-admin/firestore';
 import { readQuery } from './database';
 import type { LocationPing } from './pings';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_GROUP_SIZE = 30;
+/** Firestore allows 100 filters and sort orders, and each `in` value repeats this query's seven. */
+const MAX_GROUP_SIZE = 14;
 /** Reading this many surplus pings is preferred to further round trips. */
 const MAX_SURPLUS_COUNT = 30;
 const EXACT_RADIUS_KM = 5;
@@ -64,8 +64,8 @@ async function readAreasExactly(search: PingSearch, cells: NearbyCell[], limit: 
 
 /**
  * Reads `cells` (nearest first) until it has at least `limit` candidates, at a cost that does not
- * grow with the crowd. Within EXACT_RADIUS_KM it never skips a nearer ping; beyond that, it takes
- * whole areas, nearest first. The result is unordered.
+ * grow with the ping count. Within EXACT_RADIUS_KM it never skips a nearer ping; beyond that, it
+ * takes whole areas, nearest first. The result is unordered.
  */
 export async function findNearestPings(search: PingSearch, cells: NearbyCell[], limit: number) {
   const innerAreaIds = listAreaIds(cells.filter((cell) => cell.distanceKm <= EXACT_RADIUS_KM));

@@ -42,7 +42,7 @@ export async function listPins(viewer: Profile, request: PinRequest, now: Date) 
     .sort((first, second) => getDistance(first) - getDistance(second))
     .slice(0, MAX_PIN_COUNT);
 
-  // A ping lags behind its profile, so the current profile has the final word.
+  // A ping lags behind its profile, so the current profile is authoritative.
   const profiles = await findProfiles(pings.map((ping) => ping.userId));
   const pins = pings.flatMap((ping): Pin[] => {
     const profile = profiles.find(({ userId }) => userId === ping.userId);

@@ -1,6 +1,6 @@
 import type { UniversityMembersRequest } from '@carrel/common/api/map';
 import { toPersonCard, type Profile } from '@carrel/common/entities/profile';
-import { isAdult } from '@carrel/common/rules/age';
+import { getMapAudience } from '@carrel/common/rules/mapVisibility';
 import { canSee } from '@carrel/common/rules/visibility';
 import { getBlockedIds } from './blocks';
 import { readQuery } from './database';
@@ -8,7 +8,7 @@ import { getProfiles } from './profiles';
 
 const PAGE_SIZE = 30;
 
-/** The queries that together cover whom `viewer` may see; `canSee` has the final word. */
+/** The queries that together cover whom `viewer` may see, before `canSee` is applied. */
 function listMemberQueries(viewer: Profile, role: UniversityMembersRequest['role'], now: Date) {
   const members = getProfiles()
     .where('universityId', '==', viewer.universityId)
@@ -16,14 +16,17 @@ function listMemberQueries(viewer: Profile, role: UniversityMembersRequest['role
     // The implicit order is by `adultFrom`, which would rank people by birth year.
     .orderBy('userId');
   const membersInRole = role === 'everyone' ? members : members.where('role', '==', role);
-  if (isAdult(viewer, now)) return [membersInRole.where('adultFrom', '<=', now)];
+  const audience = getMapAudience(viewer, now);
+  if (audience === 'adult') return [membersInRole.where('adultFrom', '<=', now)];
 
-  const minors = membersInRole.where('adultFrom', '>', now);
-  if (role === 'student') return [minors];
+  // Age is self-declared, so listing a school's pupils requires an ID that a moderator has seen.
+  const minorQueries =
+    audience === 'verifiedMinor' ? [membersInRole.where('adultFrom', '>', now)] : [];
+  if (role === 'student') return minorQueries;
   const verifiedAdults = members
     .where('role', 'in', role === 'everyone' ? ['mentor', 'professor'] : [role])
     .where('verificationMethod', '==', 'document');
-  return [minors, verifiedAdults];
+  return [...minorQueries, verifiedAdults];
 }
 
 export async function listUniversityMembers(

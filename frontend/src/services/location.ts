@@ -5,7 +5,9 @@ import {
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
+/** `undetermined`: the app can still ask. `denied`: only Settings can change it. */
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 const POSITION_OPTIONS = {
@@ -18,12 +20,18 @@ const POSITION_OPTIONS = {
   timeout: 20_000,
 };
 
-/** The check throws in a browser without the Permissions API, which counts as a refusal. */
-function toPermission(response: Promise<{ status: LocationPermission }>) {
-  return response.then(
-    ({ status }) => status,
-    (): LocationPermission => 'denied',
-  );
+async function toPermission(
+  response: Promise<{ status: LocationPermission; canAskAgain: boolean }>,
+): Promise<LocationPermission> {
+  try {
+    const { status, canAskAgain } = await response;
+    // Android also reports `denied` after a first refusal or an expired "only this time".
+    const canPrompt = Platform.OS === 'android' && status === 'denied' && canAskAgain;
+    return canPrompt ? 'undetermined' : status;
+  } catch {
+    // Thrown in a browser without the Permissions API.
+    return 'denied';
+  }
 }
 
 export function getLocationPermission(): Promise<LocationPermission> {

@@ -19,7 +19,7 @@ export function MiniCard({ pin, onClose }: { pin: Pin; onClose: () => void }) {
   const { card, distanceKm } = pin;
   return (
     <SlidePanel label={card.pseudonym} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.row}>
           <View style={layout.fill}>
             <PersonLink card={card} distanceKm={distanceKm} />
