@@ -1,4 +1,5 @@
-import { readQuery } from '@carrel/backend/models/database';
+import { recordBan } from '@carrel/backend/models/bans';
+import { readQuery, runTransaction } from '@carrel/backend/models/database';
 import { getNotices } from '@carrel/backend/models/notices';
 import { findUser } from '@carrel/backend/models/users';
 import { exportDataEndpoint, requestDeletionEndpoint } from '@carrel/common/api/accounts';
@@ -14,6 +15,7 @@ import {
 import { personCardEndpoint } from '@carrel/common/api/profiles';
 import { getAuth } from 'firebase-admin/auth';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { backend } from '../support/backend';
 import { connectMembers, getConnection, listNoticeKinds } from '../support/chats';
 import { createMember, getProfile, type Member } from '../support/members';
 import {
@@ -120,6 +122,15 @@ describe('bans', () => {
       status: 'banned',
       sanction: { kind: 'ban', reason: BAN.reason, note: BAN.note },
     });
+  });
+
+  test('the status is committed with the ban, before any chat is ended', async () => {
+    const member = await createMember();
+    await runTransaction((transaction) =>
+      recordBan(backend.getContext(), transaction, member.userId, BAN),
+    );
+    expect((await findUser(member.userId))?.status).toBe('banned');
+    expect((await getProfile(member)).status).toBe('banned');
   });
 
   test('a token issued before the ban is refused', async () => {

@@ -122,13 +122,19 @@ describe('reviewing', () => {
     expect(items.map(({ userId }) => userId)).toEqual(applicants.map(({ userId }) => userId));
   });
 
-  test('a review shows the name, role, age group and university', async () => {
+  test('a review shows the name, role, age and university', async () => {
     const { userId, realName } = await createApplicant({
       birthYear: getBirthYear(15),
       universityId: null,
     });
     const { details } = await moderator.call(openIdReviewEndpoint, { userId });
-    expect(details).toEqual({ realName, role: 'student', isMinor: true, universityName: null });
+    expect(details).toEqual({
+      realName,
+      role: 'student',
+      isMinor: true,
+      birthYear: getBirthYear(15),
+      universityName: null,
+    });
   });
 
   test('every look and the decision are logged', async () => {
@@ -242,7 +248,7 @@ describe('an approval is refused if, after the look,', () => {
   test('the age group changes', async () => {
     const applicant = await createApplicant({ birthYear: getBirthYear(18), hasHadBirthday: false });
     const confirmAdulthood = () => applicant.call(confirmAdulthoodEndpoint, {});
-    await expect(approveAfterChange(applicant, confirmAdulthood)).rejects.toMatchObject(OUTDATED);
+    await expect(approveAfterChange(applicant, confirmAdulthood)).rejects.toMatchObject(NOT_FOUND);
   });
 
   test('the photo changes', async () => {

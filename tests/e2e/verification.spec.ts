@@ -17,6 +17,15 @@ test('a code sent over SMTP verifies the university', async ({ openApp }) => {
   await expect(getText(page, 'University verified')).toBeVisible();
 });
 
+test('the code field survives a restart of the app', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/verification');
+  await getField(page, 'E-mail').fill(createUniversityAddress());
+  await getButton(page, 'Send code').click();
+  await expect(getField(page, '6-digit code')).toBeVisible();
+  await page.reload();
+  await expect(getField(page, '6-digit code')).toBeVisible();
+});
+
 test('a camera photo that a moderator approves verifies the role', async ({ openApp }) => {
   const applicant = await createMember();
   const page = await openApp(applicant, '/verification', { permissions: ['camera'] });

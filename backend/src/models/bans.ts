@@ -1,7 +1,7 @@
 import { ApiError } from '@carrel/common/api/endpoint';
 import type { BanSummary } from '@carrel/common/api/moderation';
 import type { Page } from '@carrel/common/entities/moderation';
-import type { Sanction } from '@carrel/common/entities/user';
+import type { Sanction, User } from '@carrel/common/entities/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { addAuditEntry } from './auditLog';
@@ -34,6 +34,17 @@ export function banAddress(transaction: Transaction, addressHash: string | null,
   if (addressHash) transaction.set(getBannedAddresses().doc(addressHash), { createdAt: now });
 }
 
+/** Writes `status` to the user and the profile, unless that would undo a deletion request. */
+function writeAccountStatus(
+  transaction: Transaction,
+  user: User,
+  change: Pick<User, 'status' | 'sanction'>,
+): void {
+  const status = user.status === 'deleting' ? 'deleting' : change.status;
+  transaction.update(getUsers().doc(user.id), { ...change, status });
+  transaction.update(getProfiles().doc(user.id), { status });
+}
+
 /** Must precede the transaction's other writes. Call `enforceBan` after the commit. */
 export async function recordBan(
   context: BackendContext,
@@ -42,18 +53,22 @@ export async function recordBan(
   { reason, note }: Pick<Sanction, 'reason' | 'note'>,
 ): Promise<void> {
   const { now } = context;
+  const user = await findUser(userId, transaction);
+  if (!user) throw new ApiError('not_found');
   const earlierBan = await readDocument(getBans().doc(userId), transaction);
   const addressHash = earlierBan?.addressHash ?? (await findAddressHash(context, userId));
+  const sanction: Sanction = { kind: 'ban', reason, note, createdAt: now };
+  writeAccountStatus(transaction, user, { status: 'banned', sanction });
   banAddress(transaction, addressHash, now);
   transaction.set(getBans().doc(userId), {
     userId,
-    sanction: { kind: 'ban', reason, note, createdAt: now },
+    sanction,
     addressHash,
     sortKey: createSortKey(now, userId),
   });
 }
 
-/** Suspends the account if a ban is on record. Idempotent. */
+/** If a ban is on record, ends the person's connections and emits the events. Idempotent. */
 export async function enforceBan(context: BackendContext, userId: string): Promise<void> {
   const ban = await readDocument(getBans().doc(userId));
   if (ban) await suspendAccount(context, userId, { status: 'banned', sanction: ban.sanction });
@@ -64,9 +79,7 @@ export async function liftBan(context: BackendContext, moderatorId: string, user
     const ban = await readDocument(getBans().doc(userId), transaction);
     const user = await findUser(userId, transaction);
     if (!ban || !user || userId === moderatorId) throw new ApiError('not_found');
-    const status = user.status === 'deleting' ? 'deleting' : 'active';
-    transaction.update(getUsers().doc(userId), { status, sanction: null });
-    transaction.update(getProfiles().doc(userId), { status });
+    writeAccountStatus(transaction, user, { status: 'active', sanction: null });
     transaction.delete(getBans().doc(userId));
     if (ban.addressHash) transaction.delete(getBannedAddresses().doc(ban.addressHash));
     addAuditEntry(transaction, { action: 'liftBan', moderatorId, subjectId: userId }, context.now);

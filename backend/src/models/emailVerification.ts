@@ -1,6 +1,6 @@
 import { ApiError, type RateLimit } from '@carrel/common/api/endpoint';
-import { EMAIL_CODE_LENGTH } from '@carrel/common/api/verification';
-import { addMilliseconds, MINUTE_MS } from '@carrel/common/duration';
+import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MS } from '@carrel/common/api/verification';
+import { addMilliseconds } from '@carrel/common/duration';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
@@ -12,7 +12,6 @@ import { assertUniversityAddress } from './emailDomains';
 import { findProfile, getProfiles } from './profiles';
 import { enforceRateLimit } from './rateLimits';
 
-const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 const CODE_LIMIT_PER_ACCOUNT: RateLimit = { maxCount: 5, windowSeconds: 3600 };
 const CODE_LIMIT_PER_ADDRESS: RateLimit = { maxCount: 10, windowSeconds: 86_400 };
@@ -74,7 +73,7 @@ export async function createEmailCode(
       claim: { addressHash, userId, universityId },
       codeHash: hashCode(context, userId, code),
       attemptCount: 0,
-      expiresAt: addMilliseconds(context.now, CODE_LIFETIME_MS),
+      expiresAt: addMilliseconds(context.now, EMAIL_CODE_LIFETIME_MS),
     });
   return code;
 }

@@ -12,6 +12,7 @@ import { getIdentity } from './identities';
 import { getIdPhotos, getIdRequests, setUnverifiedState } from './idRequests';
 import { readPage } from './paging';
 import { findProfile, getProfiles } from './profiles';
+import { findUser } from './users';
 
 interface ReviewAccess {
   moderatorId: string;
@@ -43,15 +44,21 @@ async function readReview(
   transaction: Transaction,
   { moderatorId, userId }: ReviewAccess,
 ) {
-  const [photo, profile, { realName }] = await Promise.all([
+  const [photo, user, profile, { realName }] = await Promise.all([
     readDocument(getIdPhotos().doc(userId), transaction),
+    findUser(userId, transaction),
     findProfile(userId, transaction),
     getIdentity(userId, transaction),
   ]);
-  if (!photo || profile?.status !== 'active' || userId === moderatorId)
+  if (!photo || !user || profile?.status !== 'active' || userId === moderatorId)
     throw new ApiError('not_found');
   const { photoUrl } = photo;
-  const details = { ...toParty(profile, now), realName, universityName: profile.universityName };
+  const details = {
+    ...toParty(profile, now),
+    realName,
+    birthYear: user.birthYear,
+    universityName: profile.universityName,
+  };
   const content = JSON.stringify({ moderatorId, userId, details, photoUrl });
   const reviewToken = createKeyedHash(settings, 'idReview', content);
   return { profile, review: { details, photoUrl, reviewToken } };
@@ -79,7 +86,6 @@ async function recordDecision(
   const auditEntry = { action: decision.action, moderatorId, subjectId: userId };
   switch (decision.action) {
     case 'approve':
-      transaction.delete(getIdPhotos().doc(userId));
       transaction.delete(getIdRequests().doc(userId));
       transaction.update(getProfiles().doc(userId), {
         verification: 'verified',
@@ -87,7 +93,6 @@ async function recordDecision(
       });
       return addAuditEntry(transaction, auditEntry, context.now);
     case 'reject':
-      transaction.delete(getIdPhotos().doc(userId));
       transaction.update(getIdRequests().doc(userId), {
         state: 'rejected',
         rejection: { reason: decision.reason, note: decision.note },
@@ -95,8 +100,9 @@ async function recordDecision(
       setUnverifiedState(transaction, profile, 'rejected');
       return addAuditEntry(transaction, { ...auditEntry, note: decision.note }, context.now);
     case 'ban':
-      // The suspension discards the request, so an interrupted ban stays in the queue.
       await recordBan(context, transaction, userId, decision);
+      transaction.delete(getIdRequests().doc(userId));
+      setUnverifiedState(transaction, profile, 'none');
       return addAuditEntry(transaction, { ...auditEntry, ...decision }, context.now);
   }
 }
@@ -107,6 +113,7 @@ export async function decideIdReview(context: BackendContext, ruling: ReviewRuli
     const { profile, review } = await readReview(context, transaction, ruling);
     if (!areSecretsEqual(reviewToken, review.reviewToken)) throw new ApiError('review_outdated');
     await recordDecision(context, transaction, profile, ruling);
+    transaction.delete(getIdPhotos().doc(userId));
   });
   if (decision.action === 'ban') return enforceBan(context, userId);
   const kind = decision.action === 'approve' ? 'verificationApproved' : 'verificationRejected';

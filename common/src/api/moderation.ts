@@ -72,7 +72,11 @@ export const openIdReviewEndpoint = defineEndpoint({
   access: 'moderator',
   request: z.object({ userId: documentIdSchema }),
   reply: z.object({
-    details: partySchema.extend({ realName: z.string(), universityName: z.string().nullable() }),
+    details: partySchema.extend({
+      realName: z.string(),
+      birthYear: z.number(),
+      universityName: z.string().nullable(),
+    }),
     photoUrl: z.string(),
     /** Identifies this photo and these details. A decision is valid only while they are current. */
     reviewToken: z.string(),

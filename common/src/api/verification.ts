@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../duration';
 import { normalizeDigits } from '../text';
 import { emailSchema } from './accounts';
 import { defineEndpoint, emptySchema, PHOTO_UPLOAD_OPTIONS } from './endpoint';
 
 export const EMAIL_CODE_LENGTH = 6;
+export const EMAIL_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 export const REJECTION_REASONS = ['unreadable', 'mismatch', 'wrongDocument'] as const;
 

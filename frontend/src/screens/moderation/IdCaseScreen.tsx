@@ -7,6 +7,7 @@ import { QueryView } from '../../components/QueryView';
 import { Tag } from '../../components/Tag';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useEndpointQuery } from '../../hooks/useEndpoint';
+import { joinDetails } from '../../utils/formatters';
 import { layout } from '../../utils/layout';
 import { IdPhoto } from '../verification/IdPhoto';
 import { DecisionHistory } from './DecisionHistory';
@@ -19,6 +20,7 @@ const SINGLE_VISIT_OPTIONS = { staleTime: Infinity, gcTime: 0 };
 
 function ClaimedDetails({ details }: Pick<IdReview, 'details'>) {
   const { t } = useTranslation();
+  const birthYear = joinDetails([t('onboarding.birthYear'), String(details.birthYear)]);
   const affiliation =
     details.universityName ??
     t(details.isMinor ? 'profile.stillAtSchool' : 'profile.notAffiliated');
@@ -28,7 +30,7 @@ function ClaimedDetails({ details }: Pick<IdReview, 'details'>) {
         {details.realName}
       </AppText>
       <View style={layout.wrap}>
-        {[...getPartyDetails(t, details), affiliation].map((label) => (
+        {[...getPartyDetails(t, details), birthYear, affiliation].map((label) => (
           <Tag key={label} label={label} />
         ))}
       </View>

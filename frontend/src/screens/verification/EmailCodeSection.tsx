@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { isolateLeftToRight, joinDetails } from '../../utils/formatters';
 import { EMAIL_INPUT_PROPS } from '../../utils/inputProps';
+import { usePendingAddress } from './usePendingAddress';
 
 const MAX_DOMAIN_HINT_COUNT = 3;
 
@@ -47,19 +48,22 @@ function CodeForm({ email, onRestart }: { email: string; onRestart: () => void }
 
 export function EmailCodeSection({ domains }: { domains: string[] }) {
   const { t } = useTranslation();
+  const { pendingAddress, savePendingAddress } = usePendingAddress();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(sendEmailCodeEndpoint.request),
-    defaultValues: { email: '' },
+    defaultValues: { email: pendingAddress ?? '' },
   });
-  const delivery = useEndpointMutation(sendEmailCodeEndpoint);
+  const delivery = useEndpointMutation(sendEmailCodeEndpoint, {
+    onSuccess: (_reply, { email }) => savePendingAddress(email),
+  });
   const submitAddress = handleSubmit((values) => delivery.mutate(values));
   const domainHints = domains
     .slice(0, MAX_DOMAIN_HINT_COUNT)
     .map((domain) => isolateLeftToRight(`@${domain}`));
   return (
     <Section caption={t('verification.email')}>
-      {delivery.isSuccess ? (
-        <CodeForm email={delivery.variables.email} onRestart={delivery.reset} />
+      {pendingAddress ? (
+        <CodeForm email={pendingAddress} onRestart={() => savePendingAddress(null)} />
       ) : (
         <>
           <FormTextField
