@@ -111,7 +111,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    // Otherwise a browser selects the labels on a drag and zooms the page on a pinch.
     userSelect: 'none',
+    touchAction: 'none',
   },
   layer: { position: 'absolute' },
   inert: { pointerEvents: 'none' },
