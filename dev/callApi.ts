@@ -1,7 +1,7 @@
 import { ApiError, type Endpoint, type ReplyEnvelope } from '@carrel/common/api/endpoint';
 import type { z } from 'zod';
 
-export type CallApi = <Request extends z.ZodType, Reply extends z.ZodType>(
+type CallApi = <Request extends z.ZodType, Reply extends z.ZodType>(
   endpoint: Endpoint<Request, Reply>,
   input: z.input<Request>,
 ) => Promise<z.output<Reply>>;

@@ -5,6 +5,7 @@ import { createSmtpMailer } from './notifications/mailer';
 import { backendSettingsSchema, modelSettingsSchema } from './settings';
 import { cloudTasksQueue } from './tasks/cloudTasksQueue';
 
+/** @public The Firebase CLI deploys each export as a function. */
 export const { api, runJob, runSchedule, onAuthUserDeleted, onMessageCreated, onProfileWritten } =
   createFunctions({
     secretNames: ['SMTP_URL', 'HASH_KEY', 'MODEL_API_KEY'],

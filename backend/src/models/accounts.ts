@@ -42,7 +42,7 @@ export async function checkEligibility(
   if (applicant.role !== 'student' && age < ADULT_AGE) throw new ApiError('role_requires_adult');
 }
 
-export function buildUser(userId: string, { role, birthYear }: NewAccount, now: Date): User {
+function buildUser(userId: string, { role, birthYear }: NewAccount, now: Date): User {
   return {
     id: userId,
     authId: userId,

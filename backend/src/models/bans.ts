@@ -1,6 +1,5 @@
-import { ApiError } from '@carrel/common/api/endpoint';
+import { ApiError, type Page } from '@carrel/common/api/endpoint';
 import type { BanSummary } from '@carrel/common/api/moderation';
-import type { Page } from '@carrel/common/entities/moderation';
 import type { Sanction, User } from '@carrel/common/entities/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';

@@ -1,9 +1,9 @@
 import { ApiError, type RateLimit } from '@carrel/common/api/endpoint';
-import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MS } from '@carrel/common/api/verification';
+import { EMAIL_CODE_LIFETIME_MS } from '@carrel/common/api/verification';
 import { addMilliseconds } from '@carrel/common/duration';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
-import { randomInt } from 'node:crypto';
+import { generateSixDigitCode } from '../utils/generateSixDigitCode';
 import type { BackendContext } from '../context';
 import { areSecretsEqual, createKeyedHash } from '../utils/keyedHash';
 import { normalizeEmailAddress } from '../utils/normalizeEmailAddress';
@@ -66,7 +66,7 @@ export async function createEmailCode(
   );
   await enforceRateLimit(context, `emailCodeAccount:${userId}`, CODE_LIMIT_PER_ACCOUNT);
   await enforceRateLimit(context, `emailCodeAddress:${addressHash}`, CODE_LIMIT_PER_ADDRESS);
-  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  const code = generateSixDigitCode();
   await getEmailCodes()
     .doc(userId)
     .set({

@@ -8,6 +8,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { BackendContext } from '../context';
 import { getCollection, readDocument, readDocuments, runTransaction } from './database';
 import { getBucket, getBucketIds, toIndexEntry, type IndexEntry } from './goalIndex';
+import { consumeModelAllowance } from './modelAllowance';
 import { findProfile } from './profiles';
 
 /** `goalVectors/{userId}`: a profile's embedding, and the record of its entries in the goal index. */
@@ -85,6 +86,11 @@ export function findGoalVectors(userIds: string[]): Promise<GoalVector[]> {
   return readDocuments(userIds.map((userId) => getGoalVectors().doc(userId)));
 }
 
+async function embedProfile(context: BackendContext, profile: Profile): Promise<Uint8Array> {
+  await consumeModelAllowance(context, profile.userId, 'embedding');
+  return encodeEmbedding(await context.model.embedText(getEmbeddingText(profile)));
+}
+
 /** Brings the stored vector up to date with `profile`. Calls the model only if its text changed. */
 export async function syncGoalVector(
   context: BackendContext,
@@ -99,7 +105,7 @@ export async function syncGoalVector(
   const embedding =
     stored?.textHash === fields.textHash && stored.modelName === fields.modelName
       ? stored.embedding
-      : encodeEmbedding(await context.model.embedText(getEmbeddingText(profile)));
+      : await embedProfile(context, profile);
   const goalVector = { ...fields, embedding };
   if (isDeepStrictEqual(goalVector, stored)) return goalVector;
   await runTransaction(async (transaction) => {

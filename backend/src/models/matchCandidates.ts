@@ -50,7 +50,7 @@ async function sampleBuckets(
   roleGroup: RoleGroup,
   quota: number,
 ) {
-  const { viewer, filter, now } = search;
+  const { viewer, now } = search;
   const queries = goalKeys.flatMap((goalKey) =>
     DIRECTIONS.map((direction) => ({
       bucketId: getBucketId(getAgeGroup(viewer, now), roleGroup, goalKey),

@@ -1,7 +1,7 @@
 import type { Meetup, MeetupCode } from '@carrel/common/entities/meetup';
-import { CHECK_IN_CODE_LENGTH, getCheckInWindow } from '@carrel/common/rules/meetups';
+import { getCheckInWindow } from '@carrel/common/rules/meetups';
 import type { Transaction } from 'firebase-admin/firestore';
-import { randomInt } from 'node:crypto';
+import { generateSixDigitCode } from '../utils/generateSixDigitCode';
 import { getCollection } from './database';
 
 export const getMeetupCodes = () => getCollection<MeetupCode>('meetupCodes');
@@ -11,7 +11,7 @@ export function getCodeReference(meetupId: string, userId: string) {
 }
 
 function generateCode(excludedCode: string | undefined): string {
-  const code = String(randomInt(10 ** CHECK_IN_CODE_LENGTH)).padStart(CHECK_IN_CODE_LENGTH, '0');
+  const code = generateSixDigitCode();
   return code === excludedCode ? generateCode(excludedCode) : code;
 }
 

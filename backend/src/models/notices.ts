@@ -1,7 +1,7 @@
 import type { Notice } from '@carrel/common/entities/notice';
 import { getCollection } from './database';
 
-export interface StoredNotice extends Notice {
+interface StoredNotice extends Notice {
   /** When the digest job next considers this notice; null once it has been mailed or read. */
   digestDueAt: Date | null;
 }

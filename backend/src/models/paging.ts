@@ -1,4 +1,4 @@
-import type { Page } from '@carrel/common/entities/moderation';
+import type { Page } from '@carrel/common/api/endpoint';
 import type { Query } from 'firebase-admin/firestore';
 import { readQuery } from './database';
 

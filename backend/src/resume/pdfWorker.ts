@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import { PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { runExclusively } from '../utils/runExclusively';
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_MEMORY_GROWTH_BYTES = 384 * 1024 * 1024;
@@ -65,14 +66,10 @@ async function runWithMemoryRetry<Result>(task: PdfTask<Result>): Promise<Result
   }
 }
 
-let queueTail: Promise<unknown> = Promise.resolve();
-
 /**
  * Parses in a disposable thread, one file at a time. A small PDF can expand to gigabytes, and this
  * instance also serves every other route.
  */
 export function runWithPdfWorker<Result>(task: PdfTask<Result>): Promise<Result> {
-  const result = queueTail.then(() => runWithMemoryRetry(task));
-  queueTail = Promise.allSettled([result]).then(() => undefined);
-  return result;
+  return runExclusively(() => runWithMemoryRetry(task));
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@carrel/common/api/endpoint';
 import { MAX_PHOTO_BYTES } from '@carrel/common/limits';
+import { runExclusively } from './runExclusively';
 
 const MAX_INPUT_PIXELS = 64_000_000;
 
@@ -10,12 +11,14 @@ export async function encodePhoto(photoBase64: string, maxEdgePixels: number): P
   const { default: sharp } = await import('sharp');
   // SVG is a document format with unbounded rendering cost, not a photo.
   sharp.block({ operation: ['VipsForeignLoadSvg'] });
+  // No upload is decoded twice, so the cache would only hold on to memory.
+  sharp.cache(false);
   try {
-    const output = await sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
+    const pipeline = sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
       .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality: 75 })
-      .toBuffer();
+      .jpeg({ quality: 75 });
+    const output = await runExclusively(() => pipeline.toBuffer());
     return `data:image/jpeg;base64,${output.toString('base64')}`;
   } catch {
     throw new ApiError('image_invalid');

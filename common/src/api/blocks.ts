@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personCardSchema } from '../entities/profile';
+import { personaSchema } from '../entities/profile';
 import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
 
 const userReferenceSchema = z.object({ userId: documentIdSchema });
@@ -16,7 +16,7 @@ export const unblockUserEndpoint = defineEndpoint({ ...blockUserEndpoint, path: 
 
 const blockedPersonSchema = z.object({
   userId: z.string(),
-  persona: personCardSchema.pick({ pseudonym: true, avatar: true, role: true }).nullable(),
+  persona: personaSchema.nullable(),
 });
 
 export type BlockedPerson = z.infer<typeof blockedPersonSchema>;

@@ -44,6 +44,12 @@ export interface Endpoint<
 
 export type ReplyEnvelope<Data> = { data: Data } | { error: { code: string } };
 
+/** A page can be short or empty before the end; only a null `nextCursor` marks the end. */
+export interface Page<Item, Cursor = string> {
+  items: Item[];
+  nextCursor: Cursor | null;
+}
+
 export function defineEndpoint<
   Request extends z.ZodType,
   Reply extends z.ZodType,

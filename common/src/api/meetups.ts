@@ -1,17 +1,11 @@
 import { z } from 'zod';
 import { positionSchema } from '../rules/grid';
-import { CHECK_IN_CODE_LENGTH, ELIGIBILITY_ERRORS } from '../rules/meetups';
-import { normalizeDigits } from '../text';
+import { ELIGIBILITY_ERRORS } from '../rules/meetups';
+import { sixDigitCodeSchema } from '../sixDigitCode';
 import { connectionReferenceSchema } from './connections';
 import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
 
 const meetupReferenceSchema = z.object({ meetupId: documentIdSchema });
-
-const checkInCodeSchema = z
-  .string()
-  .overwrite((text) => normalizeDigits(text).replace(/\s/g, ''))
-  .length(CHECK_IN_CODE_LENGTH, 'checkInCode')
-  .regex(/^\d+$/, 'checkInCode');
 
 /** Confirms that the pair may meet, and returns the partner's 5 km area if they are on the map. */
 export const planMeetupEndpoint = defineEndpoint({
@@ -90,7 +84,7 @@ export const completeMeetupEndpoint = defineEndpoint({
 export const checkInEndpoint = defineEndpoint({
   path: '/meetups/check-in',
   access: 'member',
-  request: meetupReferenceSchema.extend({ code: checkInCodeSchema }),
+  request: meetupReferenceSchema.extend({ code: sixDigitCodeSchema }),
   reply: emptySchema,
   errors: [
     ...ELIGIBILITY_ERRORS,

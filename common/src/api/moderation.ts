@@ -3,9 +3,9 @@ import {
   auditEntryViewSchema,
   evidenceViewSchema,
   partySchema,
-  personaSchema,
   reportSummarySchema,
 } from '../entities/moderation';
+import { personaSchema } from '../entities/profile';
 import { REPORT_REASONS } from '../entities/user';
 import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
 import { caseNoteSchema } from './reports';

@@ -10,7 +10,12 @@ import {
   MAX_SEAT_COUNT,
 } from '../rules/openings';
 import { createRequiredTextSchema } from '../text';
-import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
+import {
+  defineEndpoint,
+  documentIdSchema,
+  emptySchema,
+  type Page as EndpointPage,
+} from './endpoint';
 
 // Firestore rejects timestamps after the year 9999.
 const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
@@ -25,11 +30,7 @@ const rankingCursorSchema = z.object({
 });
 export type RankingCursor = z.infer<typeof rankingCursorSchema>;
 
-/** A page can be short or empty before the end; only a null `nextCursor` marks the end. */
-export interface Page<Item, Cursor = PageCursor> {
-  items: Item[];
-  nextCursor: Cursor | null;
-}
+export type Page<Item, Cursor = PageCursor> = EndpointPage<Item, Cursor>;
 
 const pageRequestSchema = z.object({ cursor: pageCursorSchema.nullable().default(null) });
 const openingReferenceSchema = z.object({ openingId: documentIdSchema });

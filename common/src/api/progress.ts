@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { personCardSchema } from '../entities/profile';
+import { personaSchema } from '../entities/profile';
 import { LEADERBOARD_PERIODS } from '../entities/progress';
 import { defineEndpoint, emptySchema } from './endpoint';
 
@@ -14,9 +14,11 @@ const leaderboardSelectionSchema = z.object({
 export type LeaderboardSelection = z.infer<typeof leaderboardSelectionSchema>;
 
 /** It has no user id, so a leaderboard cannot be used to contact or look up anyone. */
-const leaderboardEntrySchema = personCardSchema
-  .pick({ pseudonym: true, avatar: true, role: true })
-  .extend({ rank: z.number(), xp: z.number(), isOwn: z.boolean() });
+const leaderboardEntrySchema = personaSchema.extend({
+  rank: z.number(),
+  xp: z.number(),
+  isOwn: z.boolean(),
+});
 
 export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
 

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../duration';
-import { normalizeDigits } from '../text';
+import { sixDigitCodeSchema } from '../sixDigitCode';
 import { emailSchema } from './accounts';
 import { defineEndpoint, emptySchema, PHOTO_UPLOAD_OPTIONS } from './endpoint';
 
-export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 export const REJECTION_REASONS = ['unreadable', 'mismatch', 'wrongDocument'] as const;
@@ -27,8 +26,6 @@ export const verificationStatusEndpoint = defineEndpoint({
   isIdempotent: true,
 });
 
-export type VerificationStatus = z.infer<typeof verificationStatusEndpoint.reply>;
-
 export const sendEmailCodeEndpoint = defineEndpoint({
   path: '/verification/send-code',
   access: 'member',
@@ -41,13 +38,7 @@ export const sendEmailCodeEndpoint = defineEndpoint({
 export const confirmEmailCodeEndpoint = defineEndpoint({
   path: '/verification/confirm-code',
   access: 'member',
-  request: z.object({
-    code: z
-      .string()
-      .overwrite((code) => normalizeDigits(code).replace(/\s/g, ''))
-      .regex(/^\d+$/, 'emailCode')
-      .length(EMAIL_CODE_LENGTH, 'emailCode'),
-  }),
+  request: z.object({ code: sixDigitCodeSchema }),
   reply: emptySchema,
   errors: ['email_code_wrong', 'email_code_expired', 'email_already_claimed'],
   rateLimit: { maxCount: 60, windowSeconds: 3600 },

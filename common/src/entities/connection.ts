@@ -1,9 +1,9 @@
+import type { z } from 'zod';
 import { REVEAL_MESSAGE_COUNT } from '../limits';
 import type { Message } from './message';
-import type { PersonCard } from './profile';
+import type { personaSchema } from './profile';
 
-/** The part of a card that lists display without a request to the API. */
-export type Persona = Pick<PersonCard, 'pseudonym' | 'avatar' | 'role'>;
+export type Persona = z.infer<typeof personaSchema>;
 
 /** `connections/{id}`: one per pair, read by its two members, written by the server. */
 export interface Connection {

@@ -1,14 +1,6 @@
 import { z } from 'zod';
-import { personCardSchema } from './profile';
+import { personaSchema } from './profile';
 import { memberRoleSchema, REPORT_REASONS } from './user';
-
-export interface Page<Item> {
-  items: Item[];
-  /** Null on the last page. */
-  nextCursor: string | null;
-}
-
-export const personaSchema = personCardSchema.pick({ pseudonym: true, avatar: true, role: true });
 
 /** The role and age group of a party to a case. */
 export const partySchema = z.object({ role: memberRoleSchema, isMinor: z.boolean() });

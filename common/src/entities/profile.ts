@@ -68,6 +68,9 @@ export const personCardSchema = z.object({
 
 export type PersonCard = z.infer<typeof personCardSchema>;
 
+/** The part of a card that lists display. */
+export const personaSchema = personCardSchema.pick({ pseudonym: true, avatar: true, role: true });
+
 /** Parsing drops every field that the schema does not list. */
 export function toPersonCard(profile: Profile): PersonCard {
   return personCardSchema.parse(profile);

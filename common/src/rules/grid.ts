@@ -19,7 +19,7 @@ interface Bounds {
 }
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 const CENTRE_DECIMAL_COUNT = 5;
 const WORLD: Bounds = { lat: { start: -90, length: 180 }, lng: { start: -180, length: 360 } };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Profile } from '../entities/profile';
 
-export type MatchTraits = Pick<Profile, 'role' | 'universityId' | 'language'>;
+type MatchTraits = Pick<Profile, 'role' | 'universityId' | 'language'>;
 
 export const scoreBreakdownSchema = z.object({
   goals: z.number(),
@@ -10,7 +10,7 @@ export const scoreBreakdownSchema = z.object({
   language: z.number(),
 });
 
-export type ScoreBreakdown = z.infer<typeof scoreBreakdownSchema>;
+type ScoreBreakdown = z.infer<typeof scoreBreakdownSchema>;
 
 /** Cosine similarity of two embeddings, clamped to the range 0 to 1. */
 export function getSimilarity(first: ArrayLike<number>, second: ArrayLike<number>): number {

@@ -4,7 +4,6 @@ import type { Connection } from '../entities/connection';
 import type { Profile } from '../entities/profile';
 import { isAdult } from './age';
 
-export const CHECK_IN_CODE_LENGTH = 6;
 export const MAX_WRONG_GUESS_COUNT = 5;
 
 const EARLIEST_HOUR = 8;

@@ -1,7 +1,5 @@
 import { VENUES } from '../venues';
-import { getDistanceKm, type Position } from './grid';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { getDistanceKm, RADIANS_PER_DEGREE, type Position } from './grid';
 
 function toUnitVector({ lat, lng }: Position) {
   const latitude = lat * RADIANS_PER_DEGREE;

@@ -1,9 +1,13 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
 import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
 
 /** Replaces a subtree that threw while rendering with a recovery screen. */
-export class ErrorBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+export class ErrorBoundary extends Component<
+  PropsWithChildren<{ onBack?: () => void }>,
+  { hasCrashed: boolean }
+> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
@@ -16,6 +20,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasCrashed: bo
 
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return <ErrorState error={null} onRetry={() => this.setState({ hasCrashed: false })} />;
+    return (
+      <Screen title={null} onBack={this.props.onBack}>
+        <ErrorState error={null} onRetry={() => this.setState({ hasCrashed: false })} />
+      </Screen>
+    );
   }
 }

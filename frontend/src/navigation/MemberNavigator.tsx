@@ -31,8 +31,18 @@ const LINKING = {
   },
 } as LinkingOptions<ParamListBase>;
 
-function wrapInErrorBoundary({ children }: { children: ReactElement }) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+interface ScreenLayoutProps {
+  children: ReactElement;
+  navigation: { goBack(): void };
+  route: { name: string };
+}
+
+function wrapInErrorBoundary({ children, navigation, route }: ScreenLayoutProps) {
+  return (
+    <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 export function MemberNavigator() {

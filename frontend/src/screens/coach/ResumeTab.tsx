@@ -51,6 +51,7 @@ export function ResumeTab({ creation, openSession }: SessionLauncher<ResumeInput
         hint={t('coach.redactionHint')}
         characterLimit={MAX_RESUME_LENGTH}
         multiline
+        scrollEnabled
         style={styles.resumeInput}
       />
       <FormTextField
@@ -59,6 +60,7 @@ export function ResumeTab({ creation, openSession }: SessionLauncher<ResumeInput
         label={t('coach.job')}
         characterLimit={MAX_JOB_LENGTH}
         multiline
+        scrollEnabled
         style={styles.jobInput}
       />
       <RequestButton

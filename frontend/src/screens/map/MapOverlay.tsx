@@ -64,7 +64,7 @@ export function MapOverlay({ mapRef, query, onOpenList }: MapOverlayProps) {
       {(pins || !query.error) && (
         <ActionButton
           icon="list"
-          label={pins ? t('map.nearbyCount', { total: pins.length }) : t('common.loading')}
+          label={pins ? t('map.nearbyCount', { count: pins.length }) : t('common.loading')}
           isBusy={!pins}
           onPress={onOpenList}
           style={styles.listButton}

@@ -9,7 +9,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { SPACING } from '../../utils/theme';
 import { PinList } from './PinList';
 import { PinMap } from './PinMap';
-import { RoleChips } from './RoleChips';
+import { RoleChips } from '../../components/RoleChips';
 import { usePins } from './usePins';
 import { VisibilityChip } from './VisibilityChip';
 

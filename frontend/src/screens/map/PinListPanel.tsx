@@ -19,7 +19,9 @@ interface PinListPanelProps {
 export function PinListPanel({ query, userIds, onClose }: PinListPanelProps) {
   const { t } = useTranslation();
   const pins = query.data?.filter(({ card }) => userIds?.includes(card.userId) ?? true) ?? [];
-  const title = t(userIds ? 'map.clusterCount' : 'map.nearbyCount', { total: pins.length });
+  const title = userIds
+    ? t('map.clusterCount', { total: pins.length })
+    : t('map.nearbyCount', { count: pins.length });
   return (
     <SlidePanel label={title} onClose={onClose} style={styles.panel}>
       <View style={[layout.row, styles.header]}>

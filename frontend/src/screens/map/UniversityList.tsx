@@ -16,7 +16,7 @@ import { callEndpoint } from '../../services/apiClient';
 import { layout } from '../../utils/layout';
 import { SPACING } from '../../utils/theme';
 import { PersonLink } from './PersonLink';
-import { RoleChips } from './RoleChips';
+import { RoleChips } from '../../components/RoleChips';
 
 function useUniversityMembers(universityId: string | null, role: MatchFilter) {
   return useInfiniteQuery({

@@ -1,9 +1,4 @@
-import {
-  listMatchesEndpoint,
-  MATCH_FILTERS,
-  type Match,
-  type MatchFilter,
-} from '@carrel/common/api/matches';
+import { listMatchesEndpoint, type Match, type MatchFilter } from '@carrel/common/api/matches';
 import { isLapsedRequest } from '@carrel/common/entities/connection';
 import { MAX_MATCH_COUNT } from '@carrel/common/limits';
 import { useMutation } from '@tanstack/react-query';
@@ -11,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
+import { RoleChips } from '../../components/RoleChips';
 import { useConnections } from '../../contexts/ConnectionsContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -73,14 +68,7 @@ export function MatchList() {
 
   return (
     <>
-      <ChipGroup
-        isScrollable
-        label={t('roles.filter')}
-        options={MATCH_FILTERS}
-        value={filter}
-        getLabel={(option) => t(`roleFilters.${option}`)}
-        onChange={setFilter}
-      />
+      <RoleChips value={filter} onChange={setFilter} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

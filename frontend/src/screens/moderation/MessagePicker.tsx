@@ -14,6 +14,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { usePartner } from '../../hooks/usePartner';
 import { joinDetails } from '../../utils/formatters';
 import { layout } from '../../utils/layout';
+import { toggleItem } from '../../utils/toggleItem';
 import { useMessages } from '../chat/useMessages';
 import { Quotation } from './Quotation';
 
@@ -72,8 +73,7 @@ export function MessagePicker({ connection, selectedIds, onChange }: MessagePick
   const hasHiddenMessages = shownMessages.length < messages.length;
 
   function toggleMessage(messageId: string) {
-    const otherIds = selectedIds.filter((id) => id !== messageId);
-    onChange(selectedIds.includes(messageId) ? otherIds : [...otherIds, messageId]);
+    onChange(toggleItem(selectedIds, messageId));
   }
 
   function showMoreMessages() {

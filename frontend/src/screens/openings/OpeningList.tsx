@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../utils/formatters';
 import { usePagedItems, type PagedEndpoint } from './openingQueries';
 import { OpeningSummary, ProfessorRow, useOpeningStatus } from './OpeningSummary';
-import { PagedCardList } from './PagedCardList';
+import { PagedCardList } from '../../components/PagedCardList';
 
 function OpeningCard({ opening }: { opening: OpeningView }) {
   const navigation = useAppNavigation();

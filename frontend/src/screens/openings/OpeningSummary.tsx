@@ -24,7 +24,7 @@ export function useOpeningStatus(opening: OpeningView) {
   const { isOpen, freeSeatCount, deadline, application, pendingCount } = opening;
   const availability = isOpen
     ? joinDetails([
-        t('openings.seatsLeft', { total: freeSeatCount }),
+        t('openings.seatsLeft', { count: freeSeatCount }),
         t('openings.applyBy', { date: formatDate(new Date(deadline), 'dateTime') }),
       ])
     : t('openings.closed');

@@ -19,7 +19,7 @@ import { layout } from '../../utils/layout';
 import { ApplicantCard } from './ApplicantCard';
 import { OpeningDetails } from './OpeningDetails';
 import { OPENING_QUERY_ENDPOINTS, usePagedItems } from './openingQueries';
-import { PagedCardList } from './PagedCardList';
+import { PagedCardList } from '../../components/PagedCardList';
 
 const TEXT_KEYS_BY_STATE = {
   pending: { label: 'openings.applicants', empty: 'openings.noApplicants' },

@@ -1,11 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { QueryView } from '../../components/QueryView';
-import { useToast } from '../../contexts/ToastContext';
-import { SPACING } from '../../utils/theme';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+import { QueryView } from './QueryView';
+import { useToast } from '../contexts/ToastContext';
+import { SPACING } from '../utils/theme';
 
 interface PagedCardListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -43,6 +43,8 @@ export function PagedCardList<Item>(props: PagedCardListProps<Item>) {
 
   return (
     <FlatList
+      testID="paged-list"
+      tabIndex={0}
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => renderCard(item)}

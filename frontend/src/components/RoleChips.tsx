@@ -1,6 +1,6 @@
 import { MATCH_FILTERS, type MatchFilter } from '@carrel/common/api/matches';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../components/ChipGroup';
+import { ChipGroup } from './ChipGroup';
 
 export function RoleChips(props: { value: MatchFilter; onChange: (role: MatchFilter) => void }) {
   const { t } = useTranslation();
