@@ -1,9 +1,28 @@
+/// <reference types="node" />
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import type english from './src/locales/en.json';
 
 const APPLICATION_ID = 'app.carrel.mobile';
-const CAMERA_PERMISSION =
-  'Carrel uses the camera for your photo, your ID check and video calls after a reveal.';
-const MICROPHONE_PERMISSION = 'Carrel uses the microphone for calls.';
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/locales');
+
+function readPermissionTexts(language: string) {
+  const text = readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8');
+  const { permissions } = JSON.parse(text) as typeof english;
+  return {
+    NSCameraUsageDescription: permissions.camera,
+    NSMicrophoneUsageDescription: permissions.microphone,
+    NSPhotoLibraryUsageDescription: permissions.photos,
+    NSLocationWhenInUseUsageDescription: permissions.location,
+    NSCalendarsUsageDescription: permissions.calendar,
+    NSCalendarsFullAccessUsageDescription: permissions.calendar,
+  };
+}
+
+const languages = readdirSync(LOCALES_DIRECTORY)
+  .filter((fileName) => fileName.endsWith('.json'))
+  .map((fileName) => path.basename(fileName, '.json'));
 
 const config: ExpoConfig = {
   name: 'Carrel',
@@ -14,7 +33,11 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    languages.map((language) => [language, { ios: readPermissionTexts(language) }]),
+  ),
   ios: {
+    infoPlist: { ...readPermissionTexts('en'), CFBundleAllowMixedLocalizations: true },
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
@@ -44,35 +67,13 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#000000' },
       },
     ],
-    [
-      'expo-camera',
-      { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION },
-    ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission:
-          'Carrel opens your photos so that you can choose your picture or your ID.',
-        cameraPermission: CAMERA_PERMISSION,
-        microphonePermission: MICROPHONE_PERMISSION,
-      },
-    ],
+    'expo-camera',
+    'expo-image-picker',
     [
       'expo-location',
-      {
-        locationWhenInUsePermission:
-          'Carrel uses your location to show people and meeting places nearby. Others see only a 500 m area, and only if you allow it.',
-        locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
-      },
+      { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false },
     ],
-    [
-      'expo-calendar',
-      {
-        calendarPermission:
-          'Carrel adds the meetups and office hours that you choose to your calendar.',
-      },
-    ],
+    'expo-calendar',
   ],
 };
 

@@ -40,7 +40,7 @@ test('an open map gains a new pin and loses it after a block', async ({ openApp 
   const nairobi = { lat: -1.28, lng: 36.816 };
   const viewer = await createMember();
   const page = await openApp(viewer, '/map', buildLocationOptions(nairobi));
-  await expect(getButton(page, 'People nearby: 0')).toBeVisible();
+  await expect(getButton(page, '0 people nearby')).toBeVisible();
   const peer = await createVisibleMember(offsetPosition(nairobi, -2, 0));
   await expect(getPin(page, peer)).toBeVisible();
   await peer.call(blockUserEndpoint, { userId: viewer.userId });

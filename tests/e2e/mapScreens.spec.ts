@@ -25,7 +25,7 @@ test('audit: map', async ({ openApp }) => {
     createNeighbour(6, 15),
   ]);
   const page = await openApp(await createMember(), '/map', buildLocationOptions(CAPE_TOWN));
-  await expect(getButton(page, 'People nearby: 5')).toBeVisible();
+  await expect(getButton(page, '5 people nearby')).toBeVisible();
   await expect(page.getByTestId('map')).toContainText('Cape Town');
   await auditScreen(page, 'map-pins');
   await getPin(page, mentor).click();
@@ -36,12 +36,12 @@ test('audit: map', async ({ openApp }) => {
   await waitForPanel(page, 'People here: 3');
   await getButton(page, 'Close').click();
   await page.getByRole('radio', { name: '25 km' }).click();
-  await getButton(page, 'People nearby: 6').click();
-  await waitForPanel(page, 'People nearby: 6');
+  await getButton(page, '6 people nearby').click();
+  await waitForPanel(page, '6 people nearby');
   await auditScreen(page, 'map-list');
   await getButton(page, 'Close').click();
   await page.getByRole('radio', { name: 'Mentors' }).click();
-  await expect(getButton(page, 'People nearby: 1')).toBeVisible();
+  await expect(getButton(page, '1 person nearby')).toBeVisible();
   await getButton(page, 'Hidden').click();
   await auditScreen(page, 'map-visibility');
 });

@@ -92,7 +92,7 @@ test('with seats left, an accepted applicant moves to the accepted list', async 
   const { professor, openingId, student } = await createApplication({ seatCount: 2 });
   const page = await openApp(professor, `/opening/${openingId}`);
   await getButton(page, 'Accept').click();
-  await expect(getText(page, 'Seats left: 1')).toBeVisible();
+  await expect(getText(page, '1 seat left')).toBeVisible();
   await expect(getApplicantCards(page)).toHaveCount(0);
   await page.getByRole('radio', { name: 'Accepted' }).click();
   await expect(getApplicantCards(page)).toContainText(student.pseudonym);

@@ -22,5 +22,5 @@ export async function signInWithEmailAndPassword(_auth: unknown, email: string) 
 }
 
 export const getAuth = () => ({});
-export const initializeAuth = getAuth;
+export const initializeAuth = () => ({});
 export const getReactNativePersistence = () => ({});

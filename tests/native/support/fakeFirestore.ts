@@ -57,7 +57,7 @@ export function onSnapshot(path: string, _options: unknown, onNext: (snapshot: o
 
 export const setDoc = async (path: string, data: object) => writeDocument(path, data);
 export const doc = (_database: unknown, ...segments: string[]) => segments.join('/');
-export const collection = doc;
+export const collection = (_database: unknown, path: string) => path;
 export const query = (path: string) => path;
 export const serverTimestamp = () => new Date();
 
