@@ -42,6 +42,11 @@ service cloud.firestore {
         && isActiveOwner(resource.data.userId);
     }
 
+    // Reports name their reporter, so moderators read those through the API only.
+    match /{collection}/{documentId} {
+      allow read: if collection in ['idRequests', 'auditLog'] && isModerator();
+    }
+
     match /connections/{connectionId}/messages/{messageId} {
       allow read: if isActive() && isConnectionMember(connectionId);
       allow create: if isConnectionMember(connectionId)
@@ -73,6 +78,12 @@ service cloud.firestore {
     // A token outlives a ban, so the user document decides.
     function isActive() {
       return request.auth != null && getUser().status == 'active';
+    }
+
+    // A token also outlives a withdrawn claim, so the server-written role must agree.
+    function isModerator() {
+      return isActive() && request.auth.token.get('moderator', false) == true
+        && getUser().role == 'moderator';
     }
 
     function isActiveOwner(userId) {

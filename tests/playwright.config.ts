@@ -4,6 +4,7 @@ import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from './support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalTeardown: './e2e/support/globalTeardown.ts',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,

@@ -73,6 +73,7 @@ const CLIENT_COLLECTIONS = [
     path,
     ...SHARED,
   })),
+  ...['idRequests', 'auditLog'].map((path) => ({ ...PRIVATE, path, allowed: { moderator: READ } })),
   ...['notices', 'meetupCodes', 'coachSessions', 'xpEvents', 'userAchievements'].map((path) => ({
     path,
     ...PRIVATE,
@@ -119,4 +120,12 @@ describe.each([...CLIENT_COLLECTIONS, ...SERVER_COLLECTIONS])('$path', (entry) =
     }
     expect(await listAllowedOperations(actor, entry)).toEqual(entry.allowed[actor] ?? []);
   });
+});
+
+test.each([
+  ['claim without the role', 'moderator', 'student'],
+  ['role without the claim', 'owner', 'moderator'],
+])('the moderator %s opens nothing', async (_name, userId, role) => {
+  await writeAsServer({ [`users/${userId}`]: { ...USER, role } });
+  expect(await isAllowed(getDocsFromServer(collection(databases[userId], 'auditLog')))).toBe(false);
 });
