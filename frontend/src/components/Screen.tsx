@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
   },
   headerWithoutBack: { paddingStart: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: SPACING.sm },

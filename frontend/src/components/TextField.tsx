@@ -11,6 +11,9 @@ import { RADII, SPACING, TYPOGRAPHY, type Palette } from '../utils/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// A longer label fits a small phone only in its smaller, raised form.
+const MAX_INLINE_LABEL_LENGTH = 22;
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   value: string;
@@ -38,7 +41,11 @@ export function TextField({
   const liveRegionProps = useLiveRegion(error);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
-  const isLabelRaised = isFocused || props.value !== '' || props.placeholder !== undefined;
+  const isLabelRaised =
+    isFocused ||
+    props.value !== '' ||
+    props.placeholder !== undefined ||
+    label.length > MAX_INLINE_LABEL_LENGTH;
 
   return (
     <View style={styles.field}>

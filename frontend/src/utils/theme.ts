@@ -45,7 +45,8 @@ export const MAX_CONTENT_WIDTH = 640;
 
 /** Phones fall back to system fonts for other scripts by themselves; a browser needs a list. */
 function getFontFamily(name: string): string {
-  return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+  // Linux browsers otherwise pick a Grantha font that has only a few Tamil letters.
+  return Platform.OS === 'web' ? `${name}, system-ui, "Noto Sans Tamil", sans-serif` : name;
 }
 
 const TITLE_FONT = getFontFamily('Prompt_600SemiBold');

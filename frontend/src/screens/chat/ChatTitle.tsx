@@ -1,6 +1,6 @@
 import type { Connection } from '@carrel/common/entities/connection';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { PersonaAvatar } from '../../components/PersonaAvatar';
@@ -8,10 +8,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePartner } from '../../hooks/usePartner';
 import { layout } from '../../utils/layout';
 
+// Below this window width, the name gets the role's line instead of being cut.
+const MIN_SINGLE_LINE_WIDTH = 360;
+
 export function ChatTitle({ connection }: { connection: Connection }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { userId, name, avatar, photoUrl, persona } = usePartner(connection);
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH;
   return (
     <AppPressable
       testID="chat-title"
@@ -22,10 +26,10 @@ export function ChatTitle({ connection }: { connection: Connection }) {
     >
       <PersonaAvatar avatar={avatar} photoUrl={photoUrl} size={36} />
       <View style={layout.fill}>
-        <AppText variant="name" numberOfLines={1}>
+        <AppText variant="name" numberOfLines={isNarrow ? 2 : 1}>
           {name}
         </AppText>
-        {persona && (
+        {persona && !isNarrow && (
           <AppText variant="caption" tone="muted" numberOfLines={1}>
             {t(`roles.${persona.role}`)}
           </AppText>
