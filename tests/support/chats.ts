@@ -12,8 +12,12 @@ import { buildTextMessage, type Message } from '@carrel/common/entities/message'
 import type { Language } from '@carrel/common/languages';
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addresses } from './addresses';
 import { backend } from './backend';
 import { createMember, type Member, type MemberOptions } from './members';
+
+const TRIGGER_TIMEOUT_MS = 120_000;
 
 export type Chat = Awaited<ReturnType<typeof createChat>>;
 
@@ -66,17 +70,36 @@ export async function writeMessage(
   return (await readDocument(reference)) as Message;
 }
 
+/** Runs the trigger in process, or waits for the emulator's: running both would contend for locks. */
+async function completeTrigger(message: Message) {
+  if (backend.projectId !== addresses.projectId) return countMessage(backend.getContext(), message);
+  const marker = getConnections()
+    .doc(message.connectionId)
+    .collection('countedMessages')
+    .doc(message.id);
+  const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
+  while (!(await marker.get()).exists) {
+    if (Date.now() > deadline)
+      throw new Error(`Message ${message.id} was not counted within ${TRIGGER_TIMEOUT_MS} ms.`);
+    await sleep(100);
+  }
+}
+
 export async function sendMessage(...parameters: Parameters<typeof writeMessage>) {
   const message = await writeMessage(...parameters);
-  await countMessage(backend.getContext(), message);
+  await completeTrigger(message);
   return message;
 }
 
 /** Sends "Message 1" to "Message N", alternating between the two members. */
 export async function exchangeMessages({ alice, bob, connectionId }: Chat, messageCount: number) {
+  const messages = [];
   for (let index = 0; index < messageCount; index++) {
-    await sendMessage(index % 2 === 0 ? alice : bob, connectionId, `Message ${index + 1}`);
+    messages.push(
+      await writeMessage(index % 2 === 0 ? alice : bob, connectionId, `Message ${index + 1}`),
+    );
   }
+  for (const message of messages) await completeTrigger(message);
 }
 
 export function listMessages(connectionId: string) {

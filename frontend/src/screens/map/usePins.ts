@@ -51,6 +51,8 @@ export function usePins(position: Position, filters: PinFilters) {
     const unsubscribers = stampPaths?.map((path) =>
       watchStamp(path, (change) => refresherRef.current?.reportChange(change)),
     );
+    // A change between the reply and the listeners' first snapshots would otherwise go unreported.
+    if (stampPaths) refresherRef.current?.reportChange({ isUrgent: false });
     return () => unsubscribers?.forEach((unsubscribe) => unsubscribe());
   }, [stampPaths]);
 
