@@ -49,10 +49,9 @@ service cloud.firestore {
 
     match /connections/{connectionId}/messages/{messageId} {
       allow read: if isActive() && isConnectionMember(connectionId);
-      allow create: if isConnectionMember(connectionId)
+      allow create: if request.auth != null
         && isValidMessage(request.resource.data, connectionId, messageId)
-        && canSend(getUser())
-        && getConnection(connectionId).state == 'active';
+        && canSend(getUser(), getConnection(connectionId));
     }
 
     match /mapStamps/{ageGroup}/areas/{areaId} {
@@ -94,8 +93,10 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid in getConnection(connectionId).memberIds;
     }
 
-    function canSend(user) {
-      return user.status == 'active'
+    function canSend(user, connection) {
+      return request.auth.uid in connection.memberIds
+        && connection.state == 'active'
+        && user.status == 'active'
         && (user.sendPausedUntil == null || user.sendPausedUntil <= request.time);
     }
 

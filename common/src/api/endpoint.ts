@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_PHOTO_BYTES } from '../limits';
 
 /**
- * public: no token. signedIn: any valid token, also before onboarding or while banned.
+ * public: no token. signedIn: a valid token, also before onboarding or while banned.
  * member: an active profile. moderator: a member with the claim and the server-written role.
  */
 export type AccessLevel = 'public' | 'signedIn' | 'member' | 'moderator';
