@@ -1,5 +1,9 @@
 import { ApiError } from '@carrel/common/api/endpoint';
-import { getPartnerId, type Connection } from '@carrel/common/entities/connection';
+import {
+  getPartnerId,
+  isWithdrawnRequestTo,
+  type Connection,
+} from '@carrel/common/entities/connection';
 import { isAdult } from '@carrel/common/rules/age';
 import type { BackendContext } from '../context';
 import {
@@ -14,7 +18,8 @@ import { findProfile } from './profiles';
 
 const EXPIRY_BATCH_SIZE = 200;
 
-type Closure = Pick<Connection, 'state'> & Partial<Pick<Connection, 'closedBy' | 'personas'>>;
+type Closure = Pick<Connection, 'state'> &
+  Partial<Pick<Connection, 'closedBy' | 'personas' | 'requestNote'>>;
 
 export function applyClosure(connection: Connection, closure: Closure): Connection {
   return { ...connection, ...closure, revealRequestedA: false, revealRequestedB: false };
@@ -43,7 +48,10 @@ export async function dismissRequest(
   connectionId: string,
 ) {
   await getOwnConnection(userId, connectionId);
-  await closeConnection(context, connectionId, ({ state, userB }) => {
+  await closeConnection(context, connectionId, (connection) => {
+    const { state, userB, closedBy } = connection;
+    if (isWithdrawnRequestTo(connection, userId, context.now))
+      return { state, closedBy: closedBy ?? userId, requestNote: '' };
     if (state !== 'pending') throw new ApiError('request_closed');
     return userB === userId ? { state: 'declined', closedBy: userId } : { state: 'ended' };
   });

@@ -2,6 +2,7 @@ import { ApiError } from '@carrel/common/api/endpoint';
 import { addMilliseconds, DAY_MS } from '@carrel/common/duration';
 import {
   getConnectionId,
+  isLatestRequestAccepted,
   isOpenRequest,
   toPersona,
   type Connection,
@@ -45,9 +46,7 @@ export async function readContactPair(
 /** Without this check, requesting and withdrawing in turn would deliver unlimited notes. */
 function hasRecentlyWithdrawn({ requester, connection }: ContactPair, now: Date): boolean {
   if (connection?.userA !== requester.userId) return false;
-  const wasAccepted =
-    connection.acceptedAt !== null && connection.acceptedAt >= connection.createdAt;
-  return !wasAccepted && connection.requestExpiresAt > now;
+  return !isLatestRequestAccepted(connection) && connection.requestExpiresAt > now;
 }
 
 /** A minor can become an adult on 1 January with no write, so no request to one outlasts the year. */

@@ -55,6 +55,26 @@ export function isOpenRequest(connection: Connection, now: Date): boolean {
   return connection.state === 'pending' && connection.requestExpiresAt > now;
 }
 
+/** A connection keeps `acceptedAt` from an earlier request between the same pair. */
+export function isLatestRequestAccepted({ acceptedAt, createdAt }: Connection): boolean {
+  return acceptedAt !== null && acceptedAt >= createdAt;
+}
+
+/**
+ * A request with a note that closed before its recipient answered. It stays in their list until it
+ * would have lapsed, so that its sender cannot prevent a report by withdrawing or blocking.
+ */
+export function isWithdrawnRequestTo(connection: Connection, userId: string, now: Date): boolean {
+  return (
+    connection.userB === userId &&
+    connection.requestNote !== '' &&
+    connection.state !== 'pending' &&
+    connection.closedBy !== userId &&
+    connection.requestExpiresAt > now &&
+    !isLatestRequestAccepted(connection)
+  );
+}
+
 /** A request that nobody answered in time. The pair may be suggested to each other again. */
 export function isLapsedRequest(connection: Connection, now: Date): boolean {
   return !connection.acceptedAt && !connection.closedBy && connection.requestExpiresAt <= now;
