@@ -12,7 +12,7 @@ import { readPage } from './paging';
 import { getReports, queryReportsAbout, type Report } from './reports';
 import { findUser, getUsers } from './users';
 
-interface ReportAccess {
+export interface ReportAccess {
   moderatorId: string;
   reportId: string;
 }
@@ -53,9 +53,14 @@ export async function listOpenReports(moderatorId: string, cursor: string | null
   };
 }
 
-export async function getReportDetails(access: ReportAccess, now: Date): Promise<ReportDetails> {
+export async function getOpenReport(access: ReportAccess, now: Date): Promise<Report> {
   const report = await getAccessibleReport(access, now);
   if (report.state !== 'open') throw new ApiError('not_found');
+  return report;
+}
+
+export async function getReportDetails(access: ReportAccess, now: Date): Promise<ReportDetails> {
+  const report = await getOpenReport(access, now);
   const { targetUserId } = report;
   const [getPersona, history, openReports] = await Promise.all([
     loadPersonaLookup([targetUserId]),

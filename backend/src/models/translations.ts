@@ -1,35 +1,15 @@
-import type { Message } from '@carrel/common/entities/message';
 import type { Language } from '@carrel/common/languages';
 import { needsTranslation } from '@carrel/common/rules/translation';
 import type { BackendContext } from '../context';
 import { getOwnConnection } from './connections';
 import { readDocuments, runTransaction } from './database';
 import { findLatestMessage, getMessages, syncPreview } from './messages';
-import { consumeModelAllowance } from './modelAllowance';
-
-/** Keeps the input and the output of one model call within the context window and the timeout. */
-const MAX_BATCH_LENGTH = 8000;
+import { toEntries, translateInBatches, type TranslationEntry } from './translationBatches';
 
 interface TranslationRequest {
   connectionId: string;
   messageIds: string[];
   language: Language;
-}
-
-type TranslationEntry = [messageId: string, text: string];
-
-function splitIntoBatches(messages: Message[]): Message[][] {
-  const batches: Message[][] = [];
-  let remainingLength = 0;
-  for (const message of messages) {
-    if (message.body.length > remainingLength) {
-      batches.push([]);
-      remainingLength = MAX_BATCH_LENGTH;
-    }
-    batches.at(-1)?.push(message);
-    remainingLength -= message.body.length;
-  }
-  return batches;
 }
 
 /** Returns the stored entries. It skips a message that was purged during the model call. */
@@ -64,26 +44,11 @@ export async function translateMessages(
     [...new Set(messageIds)].map((id) => getMessages(connectionId).doc(id)),
   );
 
-  async function translateBatch(batch: Message[]): Promise<TranslationEntry[]> {
-    await consumeModelAllowance(context, readerId, 'translation');
-    const bodies = batch.map(({ body }) => body);
-    const texts = await context.model.translateTexts(bodies, language);
-    return cacheTranslations(request, toEntries(batch, texts), context.model.label);
-  }
-
-  const untranslated = messages.filter((message) => needsTranslation(message, readerId, language));
-  const results = await Promise.allSettled(splitIntoBatches(untranslated).map(translateBatch));
-  const successes = results.filter((result) => result.status === 'fulfilled');
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure && successes.length === 0) throw failure.reason;
-
+  const sources = messages.filter((message) => needsTranslation(message, readerId, language));
+  const newEntries = await translateInBatches(context, { readerId, sources, language });
   const cachedTexts = messages.map(({ translations }) => translations[language] ?? null);
   return Object.fromEntries([
     ...toEntries(messages, cachedTexts),
-    ...successes.flatMap(({ value }) => value),
+    ...(await cacheTranslations(request, newEntries, context.model.label)),
   ]);
-}
-
-function toEntries(messages: Message[], texts: (string | null)[]): TranslationEntry[] {
-  return messages.flatMap(({ id }, index) => (texts[index] ? [[id, texts[index]]] : []));
 }

@@ -10,6 +10,7 @@ import {
   listReportsEndpoint,
   openIdReviewEndpoint,
   setModeratorEndpoint,
+  translateReportEndpoint,
 } from '@carrel/common/api/moderation';
 import { createReportEndpoint } from '@carrel/common/api/reports';
 import { defineRoute } from '../http/route';
@@ -19,6 +20,7 @@ import { decideIdReview, listPendingIdReviews, openIdReview } from '../models/id
 import { listModerators, setModerator } from '../models/moderators';
 import { decideReport, getReportDetails, listOpenReports } from '../models/reportQueue';
 import { createReport } from '../models/reports';
+import { translateReport } from '../models/reportTranslation';
 
 export const moderationRoutes = [
   defineRoute(createReportEndpoint, ({ context, caller, input }) =>
@@ -29,6 +31,9 @@ export const moderationRoutes = [
   ),
   defineRoute(getReportEndpoint, ({ context, caller, input }) =>
     getReportDetails({ ...input, moderatorId: caller.userId }, context.now),
+  ),
+  defineRoute(translateReportEndpoint, ({ context, caller, input: { reportId, language } }) =>
+    translateReport(context, { reportId, moderatorId: caller.userId }, language),
   ),
   defineRoute(decideReportEndpoint, ({ context, caller, input }) =>
     decideReport(context, { ...input, moderatorId: caller.userId }),

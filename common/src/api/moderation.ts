@@ -7,7 +7,9 @@ import {
 } from '../entities/moderation';
 import { personaSchema } from '../entities/profile';
 import { REPORT_REASONS } from '../entities/user';
+import { languageSchema } from '../languages';
 import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
+import { MODEL_CALL_OPTIONS } from './modelCall';
 import { caseNoteSchema } from './reports';
 import { REJECTION_REASONS } from './verification';
 
@@ -45,6 +47,19 @@ export const getReportEndpoint = defineEndpoint({
 });
 
 export type ReportDetails = z.infer<typeof getReportEndpoint.reply>;
+
+/** A text that could not be translated is null. `evidence` is in the order of the report's. */
+export const translateReportEndpoint = defineEndpoint({
+  ...MODEL_CALL_OPTIONS,
+  path: '/moderation/reports/translate',
+  access: 'moderator',
+  request: z.object({ reportId: documentIdSchema, language: languageSchema }),
+  reply: z.object({
+    note: z.string().nullable(),
+    evidence: z.array(z.string().nullable()),
+    modelLabel: z.string().nullable(),
+  }),
+});
 
 const reportDecisionSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('dismiss') }),

@@ -1,6 +1,10 @@
 import type { Message } from '../entities/message';
 import type { Language } from '../languages';
 
+export function hasLetters(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
 /** True for a received text in another language that has letters and no cached translation. */
 export function needsTranslation(message: Message, readerId: string, language: Language): boolean {
   return (
@@ -8,6 +12,6 @@ export function needsTranslation(message: Message, readerId: string, language: L
     message.senderId !== readerId &&
     message.language !== language &&
     message.translations[language] === undefined &&
-    /\p{L}/u.test(message.body)
+    hasLetters(message.body)
   );
 }

@@ -8,6 +8,7 @@ import {
   listModeratorsEndpoint,
   listReportsEndpoint,
   setModeratorEndpoint,
+  translateReportEndpoint,
 } from '@carrel/common/api/moderation';
 import {
   verificationStatusEndpoint,
@@ -34,6 +35,7 @@ async function exerciseReports({ student, professor, moderator, connectionId }: 
     const report = { note: `Report note by ${reporter.pseudonym}`, messageIds: [message.id] };
     const reportId = await fileReport(reporter, target, report);
     await moderator.call(getReportEndpoint, { reportId });
+    await moderator.call(translateReportEndpoint, { reportId, language: 'es' });
     await moderator.call(decideReportEndpoint, { reportId, decision: WARNING });
     await fileReport(reporter, target, report);
   }
