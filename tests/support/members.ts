@@ -38,8 +38,16 @@ function createToken(claims: object) {
 }
 
 /** Someone who has signed up but not finished onboarding. */
-export async function createAuthUser({ email = `${randomUUID()}@example.com`, claims = {} } = {}) {
-  const { uid: userId } = await getAuth().createUser({ email, password: PASSWORD });
+export async function createAuthUser({
+  email = `${randomUUID()}@example.com`,
+  claims = {},
+  isAddressConfirmed = true,
+} = {}) {
+  const { uid: userId } = await getAuth().createUser({
+    email,
+    password: PASSWORD,
+    emailVerified: isAddressConfirmed,
+  });
   const token = createToken({ ...claims, sub: userId, email });
   return { userId, email, token, call: createApiCaller(backend.apiUrl, () => token) };
 }
@@ -72,6 +80,7 @@ export async function changeProfile({ userId }: { userId: string }, changes: Par
 
 export interface MemberOptions extends Partial<NewAccount> {
   email?: string;
+  isAddressConfirmed?: boolean;
   /** An empty string leaves the name unset. */
   realName?: string;
   isModerator?: boolean;
@@ -82,13 +91,14 @@ export interface MemberOptions extends Partial<NewAccount> {
 /** By default a 25-year-old student at mit.edu. */
 export async function createMember({
   email,
+  isAddressConfirmed,
   realName = 'Robin Example',
   isModerator,
   profile,
   ...overrides
 }: MemberOptions = {}) {
   const claims = isModerator ? { moderator: true } : {};
-  const authUser = await createAuthUser({ email, claims });
+  const authUser = await createAuthUser({ email, claims, isAddressConfirmed });
   const account = buildNewAccount(overrides);
   await authUser.call(createAccountEndpoint, account);
   if (realName) await authUser.call(setRealNameEndpoint, { realName });

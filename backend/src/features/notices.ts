@@ -2,14 +2,23 @@ import { getNotices } from '../models/notices';
 import { noticeReceivers } from '../notifications/noticeReceivers';
 import { defineDocumentSource, defineQuerySource } from '../personalData/source';
 import { unsubscribeRoutes } from '../routes/unsubscribe';
+import {
+  requestAddressConfirmation,
+  sendAddressConfirmationJob,
+} from '../tasks/sendAddressConfirmation';
 import { getDigestStates, sendDigests } from '../tasks/sendDigests';
 import { sendMailJob } from '../tasks/sendMail';
 import type { Feature } from './feature';
 
 export const noticesFeature: Feature = {
   routes: unsubscribeRoutes,
-  receivers: noticeReceivers,
-  jobs: [sendMailJob],
+  receivers: {
+    ...noticeReceivers,
+    async profileWritten(context, { userId, before }) {
+      if (!before) await requestAddressConfirmation(context, userId);
+    },
+  },
+  jobs: [sendMailJob, sendAddressConfirmationJob],
   scheduledJobs: [sendDigests],
   // Notices that name the person are deleted when their connections close.
   personalData: [

@@ -1,19 +1,23 @@
 import {
+  addressStatusEndpoint,
   checkEligibilityEndpoint,
   confirmAdulthoodEndpoint,
   createAccountEndpoint,
   passwordResetEndpoint,
   publicSettingsEndpoint,
   requestDeletionEndpoint,
+  sendAddressConfirmationEndpoint,
   suggestPseudonymsEndpoint,
 } from '@carrel/common/api/accounts';
-import type { RateLimit } from '@carrel/common/api/endpoint';
+import { ApiError, type RateLimit } from '@carrel/common/api/endpoint';
 import { defineRoute } from '../http/route';
 import { checkEligibility, confirmAdulthood, createAccount } from '../models/accounts';
 import { requestDeletion } from '../models/deletion';
 import { generatePseudonym } from '../models/pseudonyms';
 import { enforceRateLimit } from '../models/rateLimits';
+import { findAuthRecord } from '../models/users';
 import { enqueueJob } from '../tasks/jobs';
+import { requestAddressConfirmation } from '../tasks/sendAddressConfirmation';
 import { sendPasswordResetJob } from '../tasks/sendPasswordReset';
 
 const RESET_LIMIT_PER_ADDRESS: RateLimit = { maxCount: 5, windowSeconds: 3600 };
@@ -38,6 +42,13 @@ export const accountRoutes = [
     createAccount(context, caller, input),
   ),
   defineRoute(confirmAdulthoodEndpoint, ({ context, caller }) => confirmAdulthood(context, caller)),
+  defineRoute(addressStatusEndpoint, async ({ caller }) => ({
+    isConfirmed: (await findAuthRecord(caller.userId))?.emailVerified ?? false,
+  })),
+  defineRoute(sendAddressConfirmationEndpoint, async ({ context, caller }) => {
+    const outcome = await requestAddressConfirmation(context, caller.userId);
+    if (outcome === 'rateLimited') throw new ApiError('rate_limited');
+  }),
   defineRoute(requestDeletionEndpoint, ({ context, caller }) =>
     requestDeletion(context, caller.userId),
   ),

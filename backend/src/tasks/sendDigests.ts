@@ -18,7 +18,7 @@ const NOTICE_BATCH_SIZE = 1000;
 /** `digests/{userId}`: when the person may next be mailed. */
 export const getDigestStates = () => getCollection<{ nextAllowedAt: Date }>('digests');
 
-/** Returns null when the person wants no mail or has read everything. */
+/** Returns null when the person wants no mail, has no confirmed address or has read everything. */
 async function buildDigest(
   { settings }: BackendContext,
   userId: string,
@@ -30,8 +30,8 @@ async function buildDigest(
     getReadMarkersById(userId),
     findAuthRecord(userId),
   ]);
-  if (!preferences?.digestEnabled || profile?.status !== 'active' || !authRecord?.email)
-    return null;
+  if (!preferences?.digestEnabled || profile?.status !== 'active') return null;
+  if (!authRecord?.email || !authRecord.emailVerified) return null;
   const unreadNotices = notices.filter((notice) => isNoticeUnread(notice, readMarkers));
   if (unreadNotices.length === 0) return null;
 

@@ -86,6 +86,24 @@ export const confirmAdulthoodEndpoint = defineEndpoint({
   isIdempotent: true,
 });
 
+/** Digests go only to a sign-in address that its owner has confirmed. */
+export const addressStatusEndpoint = defineEndpoint({
+  path: '/accounts/address-status',
+  access: 'member',
+  request: emptySchema,
+  reply: z.object({ isConfirmed: z.boolean() }),
+  isIdempotent: true,
+});
+
+export const sendAddressConfirmationEndpoint = defineEndpoint({
+  path: '/accounts/send-address-confirmation',
+  access: 'member',
+  request: emptySchema,
+  reply: emptySchema,
+  // A client can change its address, so the limit per mailbox does not bound an account.
+  rateLimit: { maxCount: 10, windowSeconds: 86_400 },
+});
+
 export const requestDeletionEndpoint = defineEndpoint({
   path: '/accounts/delete',
   access: 'signedIn',

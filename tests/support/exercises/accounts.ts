@@ -1,10 +1,12 @@
 import {
+  addressStatusEndpoint,
   checkEligibilityEndpoint,
   confirmAdulthoodEndpoint,
   exportDataEndpoint,
   passwordResetEndpoint,
   publicSettingsEndpoint,
   requestDeletionEndpoint,
+  sendAddressConfirmationEndpoint,
   suggestPseudonymsEndpoint,
 } from '@carrel/common/api/accounts';
 import {
@@ -24,6 +26,8 @@ export async function exerciseAccounts({ student, professor }: Participants) {
   await student.call(suggestPseudonymsEndpoint, {});
   await student.call(searchUniversitiesEndpoint, { query: 'sao paulo' });
   await student.call(passwordResetEndpoint, { email: student.email, language: 'en' });
+  await student.call(addressStatusEndpoint, {});
+  await student.call(sendAddressConfirmationEndpoint, {});
   await student.call(setPhotoEndpoint, { photoBase64: await drawPortrait(createRandom(1)) });
   await professor.call(setMentoringEndpoint, {
     expertise: ['statistics'],
