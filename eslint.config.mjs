@@ -84,6 +84,8 @@ export default defineConfig(
       { regex: '^(node:|firebase|react|expo|@carrel/)', message: 'common/ must not perform I/O.' },
     ]),
   },
+  // logError is the backend's only log call, because it omits personal data.
+  { files: ['backend/src/**'], rules: { 'no-console': 'error' } },
   { files: ['backend/src/models/**'], rules: restrictImports([forbidLayers('routes', 'tasks')]) },
   {
     files: ['frontend/src/**'],

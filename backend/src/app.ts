@@ -3,6 +3,7 @@ import type { Profile } from '@carrel/common/entities/profile';
 import { convertTimestamps } from '@carrel/common/timestamps';
 import { initializeApp } from 'firebase-admin/app';
 import { runWith } from 'firebase-functions/v1';
+import { onInit } from 'firebase-functions/v2/core';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
@@ -14,17 +15,20 @@ import { createApi } from './http/api';
 import { handleDeletedAuthUser } from './models/deletion';
 import { countMessage } from './tasks/countMessage';
 import type { QueuedJob } from './tasks/jobs';
+import { redactErrors } from './utils/logError';
 import { memoize } from './utils/memoize';
 
 interface FunctionsOptions {
   secretNames: string[];
-  /** Called on first use, because secrets are not available while the CLI discovers functions. */
+  /** Called when an instance starts, because secrets are not available while the CLI discovers functions. */
   createDependencies: () => BackendDependencies;
 }
 
 export function createFunctions({ secretNames, createDependencies }: FunctionsOptions) {
   initializeApp();
   const getDependencies = memoize(createDependencies);
+  // Outside the handlers, so that the runtime logs the message that names an invalid setting.
+  onInit(getDependencies);
   const getContext = () => createContext(getDependencies(), new Date());
   const workerOptions = {
     secrets: secretNames,
@@ -48,18 +52,20 @@ export function createFunctions({ secretNames, createDependencies }: FunctionsOp
         ...workerOptions,
         retryConfig: { maxAttempts: 16, minBackoffSeconds: 1, maxBackoffSeconds: 3600 },
       },
-      (request) => runQueuedJob(getContext(), request.data),
+      ({ data: job }) => redactErrors(job.name, () => runQueuedJob(getContext(), job)),
     ),
 
     runSchedule: onSchedule(
       { ...workerOptions, schedule: 'every 5 minutes', timeoutSeconds: 280, maxInstances: 1 },
-      () => runScheduledJobs(getContext()),
+      () => redactErrors('runSchedule', () => runScheduledJobs(getContext())),
     ),
 
     // Auth triggers exist only in the first-generation API.
     onAuthUserDeleted: runWith({ secrets: secretNames, failurePolicy: true })
       .auth.user()
-      .onDelete(({ uid }) => handleDeletedAuthUser(getContext(), uid)),
+      .onDelete(({ uid }) =>
+        redactErrors('onAuthUserDeleted', () => handleDeletedAuthUser(getContext(), uid)),
+      ),
 
     onMessageCreated: onDocumentCreated(
       {
@@ -68,18 +74,22 @@ export function createFunctions({ secretNames, createDependencies }: FunctionsOp
         retry: true,
       },
       async ({ data }) => {
-        if (data) await countMessage(getContext(), convertTimestamps(data.data()) as Message);
+        if (!data) return;
+        const message = convertTimestamps(data.data()) as Message;
+        await redactErrors('onMessageCreated', () => countMessage(getContext(), message));
       },
     ),
 
     onProfileWritten: onDocumentWritten(
       { ...workerOptions, document: 'profiles/{userId}', retry: true },
       ({ data, params }) =>
-        getContext().emitEvent('profileWritten', {
-          userId: params.userId,
-          before: convertTimestamps(data?.before.data()) as Profile | undefined,
-          after: convertTimestamps(data?.after.data()) as Profile | undefined,
-        }),
+        redactErrors('onProfileWritten', () =>
+          getContext().emitEvent('profileWritten', {
+            userId: params.userId,
+            before: convertTimestamps(data?.before.data()) as Profile | undefined,
+            after: convertTimestamps(data?.after.data()) as Profile | undefined,
+          }),
+        ),
     ),
   };
 }
