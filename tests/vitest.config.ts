@@ -14,11 +14,19 @@ export default defineConfig({
         test: {
           name: 'api',
           include: ['api/**/*.test.ts'],
-          setupFiles: ['api/setup.ts'],
+          setupFiles: ['support/loggerSetup.ts', 'api/setup.ts', 'support/indexExemptionSetup.ts'],
           ...TIMEOUTS,
         },
       },
-      { test: { name: 'soak', include: ['soak/*.test.ts'], testTimeout: 900_000 } },
+      {
+        test: {
+          name: 'soak',
+          include: ['soak/*.test.ts'],
+          fileParallelism: false,
+          testTimeout: 900_000,
+          hookTimeout: 900_000,
+        },
+      },
       { test: { name: 'production', include: ['production/*.test.ts'], ...TIMEOUTS } },
     ],
   },

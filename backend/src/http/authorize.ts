@@ -1,13 +1,21 @@
 import { ApiError, type Endpoint, type RateLimit } from '@carrel/common/api/endpoint';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { Request } from 'express';
-import { getAuth, type DecodedIdToken } from 'firebase-admin/auth';
+import { FirebaseAuthError, getAuth, type DecodedIdToken } from 'firebase-admin/auth';
 import type { BackendContext } from '../context';
 import { findProfile } from '../models/profiles';
-import { enforceRateLimit } from '../models/rateLimits';
 import { findUser, type AuthUser } from '../models/users';
+import { enforceRequestLimit } from './requestLimit';
 
 const DEFAULT_RATE_LIMIT: RateLimit = { maxCount: 120, windowSeconds: 60 };
+
+const INVALID_TOKEN_CODES = [
+  'auth/argument-error',
+  'auth/id-token-expired',
+  'auth/id-token-revoked',
+  'auth/user-disabled',
+  'auth/user-not-found',
+];
 
 export interface CallerByAccess {
   public: null;
@@ -20,8 +28,11 @@ async function verifyToken(request: Request, checkRevoked: boolean): Promise<Dec
   const token = request.get('authorization')?.replace(/^Bearer /, '') ?? '';
   try {
     return await getAuth().verifyIdToken(token, checkRevoked);
-  } catch {
-    throw new ApiError('unauthenticated');
+  } catch (error) {
+    // An Auth outage or a missing IAM role is the server's fault, and must reach the log.
+    const isTokenInvalid =
+      error instanceof FirebaseAuthError && INVALID_TOKEN_CODES.includes(error.code);
+    throw isTokenInvalid ? new ApiError('unauthenticated') : error;
   }
 }
 
@@ -31,7 +42,7 @@ export async function authorizeRequest(
   request: Request,
 ): Promise<CallerByAccess[keyof CallerByAccess]> {
   if (access === 'public') {
-    await enforceRateLimit(context, `${path}:${request.ip}`, rateLimit);
+    await enforceRequestLimit(context, `${path}:${request.ip}`, rateLimit);
     return null;
   }
   // A `signedIn` caller may have no documents, so Auth must confirm that the account still exists.
@@ -40,7 +51,7 @@ export async function authorizeRequest(
   const [profile, user] = await Promise.all([
     access === 'signedIn' ? undefined : findProfile(token.uid),
     access === 'moderator' ? findUser(token.uid) : undefined,
-    enforceRateLimit(context, `${path}:${token.uid}`, rateLimit),
+    enforceRequestLimit(context, `${path}:${token.uid}`, rateLimit),
   ]);
   if (access === 'signedIn') return { userId: token.uid, email: token.email ?? null };
   if (profile?.status !== 'active') throw new ApiError('forbidden');

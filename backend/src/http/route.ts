@@ -4,17 +4,12 @@ import type { z } from 'zod';
 import type { BackendContext } from '../context';
 import { authorizeRequest, type CallerByAccess } from './authorize';
 
-const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
-
-/** The Cloud Functions runtime parses the body before Express runs and keeps its bytes here. */
-type FunctionRequest = Request & { rawBody?: Buffer };
-
 export interface Route {
   method: 'get' | 'post';
   path: string;
   /** Absent on routes that serve a web page. */
   endpoint?: Endpoint;
-  handle: (context: BackendContext, request: FunctionRequest, response: Response) => Promise<void>;
+  handle: (context: BackendContext, request: Request, response: Response) => Promise<void>;
 }
 
 interface RouteCall<Input, Access extends AccessLevel> {
@@ -23,14 +18,12 @@ interface RouteCall<Input, Access extends AccessLevel> {
   input: Input;
 }
 
-/** Applies the endpoint's size limit, access level, rate limit and request schema. */
+/** Applies the endpoint's access level, rate limit and request schema. */
 export async function parseRouteCall<Input extends z.ZodType, Access extends AccessLevel>(
   endpoint: Endpoint<Input, z.ZodType, Access>,
   context: BackendContext,
-  request: FunctionRequest,
+  request: Request,
 ): Promise<RouteCall<z.output<Input>, Access>> {
-  const maxBodyBytes = endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
-  if ((request.rawBody?.length ?? 0) > maxBodyBytes) throw new ApiError('too_large');
   const caller = (await authorizeRequest(context, endpoint, request)) as CallerByAccess[Access];
   const result = endpoint.request.safeParse(request.body);
   if (!result.success) throw new ApiError('invalid_request');
