@@ -1,7 +1,10 @@
+import path from 'node:path';
 import { DEV_FUNCTIONS_ENTRY } from '../dev/runner/emulators';
 import { runCommand } from '../dev/runner/shutdown';
 import { runProductionSuite } from './production/runProductionSuite';
 import { exportDevApp, runTool, serveWebBuild, startTestStack } from './support/stack';
+
+const SOAK_FUNCTIONS_ENTRY = path.join(import.meta.dirname, 'soak/functions.ts');
 
 async function runEmulatorSuite(name: string, filters: string[], functionsEntry?: string) {
   const { emulators } = await startTestStack({ functionsEntry });
@@ -25,7 +28,7 @@ const SUITES: Record<string, (filters: string[]) => Promise<boolean>> = {
   api: (filters) => runEmulatorSuite('api', filters),
   native: (filters) => runTool('jest', filters),
   e2e: runBrowserSuite,
-  soak: (filters) => runEmulatorSuite('soak', filters, DEV_FUNCTIONS_ENTRY),
+  soak: (filters) => runEmulatorSuite('soak', filters, SOAK_FUNCTIONS_ENTRY),
   production: runProductionSuite,
 };
 

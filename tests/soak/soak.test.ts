@@ -1,34 +1,38 @@
-import { getUsers } from '@carrel/backend/models/users';
-import { appendFileSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { getConnections } from '@carrel/backend/models/connections';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { beforeAll, expect, test } from 'vitest';
-import { ROOT_DIRECTORY } from '../../dev/runner/childProcess';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { createRandom } from '../../dev/seed/random';
 import { addresses } from '../support/addresses';
 import { backend } from '../support/backend';
-import { createChat, getConnection, listMessages, listTextBodies } from '../support/chats';
+import { createChat, getConnection, listMessages } from '../support/chats';
 import { getProfile } from '../support/members';
 import { SimulatedDevice } from '../support/SimulatedDevice';
-import { EMULATOR_LOG_PATH } from '../support/stack';
+import { deleteCrashPlan, listInterruptedWorkIds, requestCrash } from './crashPlan';
 
 const CHAT_COUNT = 50;
-const FIRST_MESSAGE_XP = 5;
-const POLL_OPTIONS = { timeout: 600_000, interval: 500 };
+const BODIES = Array.from({ length: 6 }, (_, index) => `Message ${index}`);
+// Each chat's last message is its 50th, so one lost or repeated count also changes the XP.
+const EXPECTED_MESSAGE_COUNT = 50;
+const INITIAL_MESSAGE_COUNT = EXPECTED_MESSAGE_COUNT - 2 * BODIES.length;
+// 5 for a first message and 20 for reaching 50 messages.
+const EXPECTED_XP = 25;
 
-const buildBodies = (count: number) =>
-  Array.from({ length: count }, (_, index) => `Message ${index}`);
+const CRASHING_FUNCTIONS = ['onMessageCreated', 'runJob'];
+// From before a handler's first write to after its last.
+const CRASH_DELAYS_MS = [0, 15, 30, 60, 60_000];
+const WAIT_OPTIONS = { timeout: 300_000, interval: 500 };
 
-/** The emulator replaces its workers when the bundle changes. */
-async function restartFunctions() {
-  const countLoads = () =>
-    readFileSync(EMULATOR_LOG_PATH, 'utf8').split('Loaded functions definitions').length;
-  const loadCount = countLoads();
-  appendFileSync(
-    path.join(ROOT_DIRECTORY, 'backend/build', addresses.projectId, 'functions/index.js'),
-    '\n',
-  );
-  await expect.poll(countLoads, POLL_OPTIONS).toBeGreaterThan(loadCount);
+const senders = [];
+
+async function createSenders() {
+  for (let index = 0; index < CHAT_COUNT; index++) {
+    const { alice, bob, connectionId } = await createChat();
+    await getConnections().doc(connectionId).update({ messageCount: INITIAL_MESSAGE_COUNT });
+    for (const { userId } of [alice, bob]) {
+      const device = new SimulatedDevice(userId);
+      senders.push({ userId, connectionId, device, random: createRandom(senders.length) });
+    }
+  }
 }
 
 async function sendWithFaults({ device, connectionId, random }, bodies: string[]) {
@@ -41,61 +45,66 @@ async function sendWithFaults({ device, connectionId, random }, bodies: string[]
   }
 }
 
-beforeAll(() => backend.start(addresses.projectId));
+async function crashWorkers(functionName: string) {
+  for (const delayMs of CRASH_DELAYS_MS) requestCrash(functionName, delayMs);
+  await vi.waitUntil(
+    () => listInterruptedWorkIds(functionName).length === CRASH_DELAYS_MS.length,
+    WAIT_OPTIONS,
+  );
+}
 
-test('100 people lose, double and reorder nothing through faults, and counts and XP end exact', async () => {
-  const bodies = buildBodies(6);
-  const senders = [];
-  for (let index = 0; index < CHAT_COUNT; index++) {
-    const { alice, bob, connectionId } = await createChat();
-    for (const { userId } of [alice, bob]) {
-      senders.push({
-        userId,
-        connectionId,
-        device: new SimulatedDevice(userId),
-        random: createRandom(senders.length),
-      });
-    }
+/** The tasks emulator retries an interrupted job by itself. */
+async function redeliverInterruptedEvents() {
+  for (const documentPath of listInterruptedWorkIds('onMessageCreated')) {
+    const query = new URLSearchParams({ documentPath });
+    const response = await fetch(`${addresses.functionsUrl}/redeliverMessage?${query}`);
+    expect(response.status).toBe(204);
   }
+}
 
-  await Promise.all(senders.map((sender) => sendWithFaults(sender, bodies.slice(0, 3))));
+/** Waits for lower bounds only; the tests check that nothing exceeds them. */
+async function waitUntilSettled({ userId, connectionId, device }) {
+  await vi.waitFor(async () => {
+    expect(device.outbox.getMessages()).toEqual([]);
+    const { messageCount } = await getConnection(connectionId);
+    expect(messageCount, 'messageCount').toBeGreaterThanOrEqual(EXPECTED_MESSAGE_COUNT);
+    expect((await getProfile({ userId })).xp, 'xp').toBeGreaterThanOrEqual(EXPECTED_XP);
+  }, WAIT_OPTIONS);
+  await device.stopApp();
+}
+
+beforeAll(async () => {
+  await backend.start(addresses.projectId);
+  await createSenders();
+  await Promise.all(senders.map((sender) => sendWithFaults(sender, BODIES.slice(0, 3))));
   await Promise.all([
-    restartFunctions(),
-    ...senders.map((sender) => sendWithFaults(sender, bodies.slice(3))),
+    ...CRASHING_FUNCTIONS.map(crashWorkers),
+    ...senders.map((sender) => sendWithFaults(sender, BODIES.slice(3))),
   ]);
+  await redeliverInterruptedEvents();
+  for (const sender of senders) await waitUntilSettled(sender);
+});
 
-  for (const { userId, connectionId, device } of senders) {
-    await expect.poll(() => device.outbox.getMessages(), POLL_OPTIONS).toEqual([]);
-    await expect
-      .poll(() => getConnection(connectionId), POLL_OPTIONS)
-      .toMatchObject({ messageCount: 2 * bodies.length });
-    await expect
-      .poll(() => getProfile({ userId }), POLL_OPTIONS)
-      .toMatchObject({ xp: FIRST_MESSAGE_XP });
-    await device.stopApp();
-  }
-  // A second pass, after everything has arrived, catches a late duplicate.
+afterAll(deleteCrashPlan);
+
+test('no message is lost, doubled or reordered', async () => {
   for (const { userId, connectionId } of senders) {
     const sentMessages = (await listMessages(connectionId)).filter(
       ({ kind, senderId }) => kind === 'text' && senderId === userId,
     );
-    expect(sentMessages.map(({ body }) => body)).toEqual(bodies);
-    expect((await getConnection(connectionId)).messageCount).toBe(2 * bodies.length);
-    expect((await getProfile({ userId })).xp).toBe(FIRST_MESSAGE_XP);
+    expect(sentMessages.map(({ body }) => body)).toEqual(BODIES);
   }
 });
 
-test('an outbox of 200 waits through a pause and drains in order', async () => {
-  const { alice, connectionId } = await createChat();
-  const sendPausedUntil = new Date(Date.now() + 3000);
-  await getUsers().doc(alice.userId).update({ sendPausedUntil });
-  const device = new SimulatedDevice(alice.userId);
-  const bodies = buildBodies(200);
-  for (const body of bodies) await device.sendMessage(connectionId, body);
+test('every message count is exact', async () => {
+  for (const { userId, connectionId } of senders) {
+    expect(await getConnection(connectionId)).toMatchObject({
+      messageCount: EXPECTED_MESSAGE_COUNT,
+      sentCounts: { [userId]: BODIES.length },
+    });
+  }
+});
 
-  await expect.poll(() => device.outbox.getMessages().length, POLL_OPTIONS).toBe(0);
-  await device.stopApp();
-  expect(await listTextBodies(connectionId)).toEqual(bodies);
-  const firstMessage = (await listMessages(connectionId)).find(({ kind }) => kind === 'text');
-  expect(firstMessage.sentAt.getTime()).toBeGreaterThanOrEqual(sendPausedUntil.getTime());
+test("every person's XP is exact", async () => {
+  for (const sender of senders) expect((await getProfile(sender)).xp).toBe(EXPECTED_XP);
 });

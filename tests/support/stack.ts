@@ -10,7 +10,7 @@ import { OFFLINE_ENVIRONMENT } from '../../dev/runner/environment';
 import { startMailInbox } from '../../dev/runner/mailInbox';
 import { assertPrerequisites, findBusyPort } from '../../dev/runner/prerequisites';
 
-export const EMULATOR_LOG_PATH = path.join(ROOT_DIRECTORY, '.local/test-emulators.log');
+const EMULATOR_LOG_PATH = path.join(ROOT_DIRECTORY, '.local/test-emulators.log');
 
 /** Picks free ports below the ephemeral range, so that tests can run beside `npm run dev`. */
 export async function findFreeAddresses(): Promise<StackAddresses> {
