@@ -2,13 +2,13 @@ import { parseSettings } from '@carrel/common/settings';
 import { createModelClient } from './ai/modelClient';
 import { createFunctions } from './app';
 import { createSmtpMailer } from './notifications/mailer';
-import { backendSettingsSchema, modelSettingsSchema } from './settings';
+import { backendSettingsSchema, modelSettingsSchema, SECRET_NAMES } from './settings';
 import { cloudTasksQueue } from './tasks/cloudTasksQueue';
 
 /** @public The Firebase CLI deploys each export as a function. */
 export const { api, runJob, runSchedule, onAuthUserDeleted, onMessageCreated, onProfileWritten } =
   createFunctions({
-    secretNames: ['SMTP_URL', 'HASH_KEY', 'MODEL_API_KEY'],
+    secretNames: SECRET_NAMES,
     createDependencies() {
       const settings = parseSettings(backendSettingsSchema, process.env);
       return {

@@ -1,6 +1,9 @@
 import { ADULT_AGE, LOWEST_MINIMUM_AGE } from '@carrel/common/rules/age';
 import { z } from 'zod';
 
+/** These come from Secret Manager, and the other settings from backend/.env. */
+export const SECRET_NAMES = ['SMTP_URL', 'HASH_KEY', 'MODEL_API_KEY'];
+
 export const backendSettingsSchema = z.object({
   APP_URL: z.url(),
   API_URL: z.url(),
