@@ -2,39 +2,22 @@ import type { Profile } from '@carrel/common/entities/profile';
 import type { MemberRole } from '@carrel/common/entities/user';
 import { isSuggestible } from '@carrel/common/rules/availability';
 import { getAudiences, type AgeGroup } from '@carrel/common/rules/visibility';
-import { getCollection, readQuery } from './database';
 import { getGoalKeyTiers } from './goalKeys';
 
 /** `adviser` covers mentors and professors, so that one query finds both. */
 export type RoleGroup = MemberRole | 'adviser';
 
-/**
- * `goalIndex/buckets/{bucketId}/{userId}`. A bucket lists the people of one role group who have
- * one goal key and may be suggested to one age group.
- */
-export interface IndexEntry extends Pick<
-  Profile,
-  'userId' | 'role' | 'universityId' | 'language' | 'goals' | 'expertise'
-> {
-  /** Orders a bucket by language, then university, so that similar people are adjacent. */
-  sortKey: string;
-}
-
-export interface BucketQuery {
-  bucketId: string;
-  direction: 'asc' | 'desc';
-  afterSortKey: string;
-  limit: number;
-}
-
-export const getBucket = (bucketId: string) =>
-  getCollection<IndexEntry>(`goalIndex/buckets/${bucketId}`);
-
+/** A bucket is the people of one role group who have one goal key and suit one age group. */
 export function getBucketId(audience: AgeGroup, roleGroup: RoleGroup, goalKey: string): string {
   return `${audience}_${roleGroup}_${goalKey}`;
 }
 
-export function getBucketIds(profile: Profile, now: Date): string[] {
+/** Orders a bucket by language, then university, so that similar people are adjacent. */
+export function getSortKey({ language, universityId, userId }: Profile): string {
+  return `${language} ${universityId ?? ''} ${userId}`;
+}
+
+function getBucketIds(profile: Profile, now: Date): string[] {
   if (!isSuggestible(profile, now)) return [];
   const goalKeys = getGoalKeyTiers(profile).flat();
   const roleGroups: RoleGroup[] =
@@ -46,27 +29,7 @@ export function getBucketIds(profile: Profile, now: Date): string[] {
   );
 }
 
-export function toIndexEntry({
-  userId,
-  role,
-  universityId,
-  language,
-  goals,
-  expertise,
-}: Profile): IndexEntry {
-  return {
-    userId,
-    role,
-    universityId,
-    language,
-    goals,
-    expertise,
-    sortKey: `${language} ${universityId ?? ''} ${userId}`,
-  };
-}
-
-export function readBucket({ bucketId, direction, afterSortKey, limit }: BucketQuery) {
-  return readQuery(
-    getBucket(bucketId).orderBy('sortKey', direction).startAfter(afterSortKey).limit(limit),
-  );
+export function getSortKeysByBucketId(profile: Profile, now: Date): Record<string, string> {
+  const sortKey = getSortKey(profile);
+  return Object.fromEntries(getBucketIds(profile, now).map((bucketId) => [bucketId, sortKey]));
 }

@@ -2,25 +2,33 @@ import type { Profile } from '@carrel/common/entities/profile';
 import { FIELD_BY_GOAL, getAllGoals } from '@carrel/common/goals';
 import { getInactiveFrom } from '@carrel/common/rules/availability';
 import { getScoreBreakdown, getSimilarity, getTotalScore } from '@carrel/common/rules/matchScore';
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldPath } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { BackendContext } from '../context';
-import { getCollection, readDocument, readDocuments, runTransaction } from './database';
-import { getBucket, getBucketIds, toIndexEntry, type IndexEntry } from './goalIndex';
+import { getCollection, readDocument, readDocuments, readQuery, runTransaction } from './database';
+import { getSortKeysByBucketId } from './goalIndex';
 import { consumeModelAllowance } from './modelAllowance';
 import { findProfile } from './profiles';
 
-/** `goalVectors/{userId}`: a profile's embedding, and the record of its entries in the goal index. */
+/** `goalVectors/{userId}`: all that matching needs to find and score a profile. */
 export interface GoalVector {
-  entry: IndexEntry;
-  bucketIds: string[];
-  /** When the passing of time alone changes `bucketIds`. */
+  traits: Pick<Profile, 'userId' | 'role' | 'universityId' | 'language'>;
+  /** Firestore indexes each key of a map by itself, which makes one sorted index per bucket. */
+  sortKeysByBucketId: Record<string, string>;
+  /** When the passing of time alone changes the profile's buckets. */
   staleAt: Date | null;
   modelName: string;
   textHash: string;
   /** 32-bit floats, which decode much faster than an array of Firestore numbers. */
   embedding: Uint8Array;
+}
+
+export interface BucketQuery {
+  bucketId: string;
+  direction: 'asc' | 'desc';
+  afterSortKey: string;
+  limit: number;
 }
 
 export const getGoalVectors = () => getCollection<GoalVector>('goalVectors');
@@ -48,42 +56,25 @@ export function getIndexFields(
   const futureTimes = [profile.adultFrom, getInactiveFrom(profile)]
     .filter((date) => date > now)
     .map(Number);
+  const { userId, role, universityId, language } = profile;
   return {
-    entry: toIndexEntry(profile),
-    bucketIds: getBucketIds(profile, now),
+    traits: { userId, role, universityId, language },
+    sortKeysByBucketId: getSortKeysByBucketId(profile, now),
     staleAt: futureTimes.length > 0 ? new Date(Math.min(...futureTimes)) : null,
     modelName: model.embeddingModelName,
     textHash: createHash('sha256').update(getEmbeddingText(profile)).digest('hex'),
   };
 }
 
-/** Replaces the person's vector and index entries; null removes them. */
-async function replaceGoalVector(
-  transaction: Transaction,
-  userId: string,
-  goalVector: GoalVector | null,
-) {
-  const reference = getGoalVectors().doc(userId);
-  const stored = await readDocument(reference, transaction);
-  for (const bucketId of stored?.bucketIds ?? []) {
-    if (!goalVector?.bucketIds.includes(bucketId))
-      transaction.delete(getBucket(bucketId).doc(userId));
-  }
-  if (!goalVector) {
-    transaction.delete(reference);
-    return;
-  }
-  transaction.set(reference, goalVector);
-  for (const bucketId of goalVector.bucketIds)
-    transaction.set(getBucket(bucketId).doc(userId), goalVector.entry);
+export async function deleteGoalVector(userId: string): Promise<void> {
+  await getGoalVectors().doc(userId).delete();
 }
 
-export function deleteGoalVector(userId: string): Promise<void> {
-  return runTransaction((transaction) => replaceGoalVector(transaction, userId, null));
-}
-
-export function findGoalVectors(userIds: string[]): Promise<GoalVector[]> {
-  return readDocuments(userIds.map((userId) => getGoalVectors().doc(userId)));
+export function readBucket({ bucketId, direction, afterSortKey, limit }: BucketQuery) {
+  const sortKeyPath = new FieldPath('sortKeysByBucketId', bucketId);
+  return readQuery(
+    getGoalVectors().orderBy(sortKeyPath, direction).startAfter(afterSortKey).limit(limit),
+  );
 }
 
 async function embedProfile(context: BackendContext, profile: Profile): Promise<Uint8Array> {
@@ -96,7 +87,8 @@ export async function syncGoalVector(
   context: BackendContext,
   profile: Profile,
 ): Promise<GoalVector | null> {
-  const stored = await readDocument(getGoalVectors().doc(profile.userId));
+  const reference = getGoalVectors().doc(profile.userId);
+  const stored = await readDocument(reference);
   if (profile.status !== 'active' || getAllGoals(profile).length === 0) {
     if (stored) await deleteGoalVector(profile.userId);
     return null;
@@ -112,13 +104,15 @@ export async function syncGoalVector(
     // If the profile changed during the model call, the job for that change writes instead.
     const latest = await findProfile(profile.userId, transaction);
     if (latest && isDeepStrictEqual(getIndexFields(context, latest), fields))
-      await replaceGoalVector(transaction, profile.userId, goalVector);
+      transaction.set(reference, goalVector);
   });
   return goalVector;
 }
 
 export async function getStoredMatchScore(first: Profile, second: Profile): Promise<number> {
-  const [firstVector, secondVector] = await findGoalVectors([first.userId, second.userId]);
+  const [firstVector, secondVector] = await readDocuments(
+    [first, second].map(({ userId }) => getGoalVectors().doc(userId)),
+  );
   const similarity =
     firstVector && secondVector && firstVector.modelName === secondVector.modelName
       ? getSimilarity(

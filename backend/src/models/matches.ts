@@ -10,21 +10,18 @@ import type { BackendContext } from '../context';
 import { getBlockedIds } from './blocks';
 import { queryConnectionsOf } from './connections';
 import { readQuery } from './database';
-import { readBucket } from './goalIndex';
-import { decodeEmbedding, findGoalVectors, syncGoalVector, type GoalVector } from './goalVectors';
-import { findCandidateIds } from './matchCandidates';
+import { decodeEmbedding, readBucket, syncGoalVector, type GoalVector } from './goalVectors';
+import { findCandidates } from './matchCandidates';
 import { findProfiles, updateProfile } from './profiles';
 import { getSkippedIds } from './skips';
-
-export const SCORED_CANDIDATE_COUNT = 30;
 
 export function rankCandidates(viewer: GoalVector, candidates: GoalVector[]) {
   const viewerEmbedding = decodeEmbedding(viewer.embedding);
   return candidates
     .map((candidate) => {
       const similarity = getSimilarity(viewerEmbedding, decodeEmbedding(candidate.embedding));
-      const breakdown = getScoreBreakdown(viewer.entry, candidate.entry, similarity);
-      return { userId: candidate.entry.userId, breakdown, score: getTotalScore(breakdown) };
+      const breakdown = getScoreBreakdown(viewer.traits, candidate.traits, similarity);
+      return { userId: candidate.traits.userId, breakdown, score: getTotalScore(breakdown) };
     })
     .sort((first, second) => second.score - first.score);
 }
@@ -55,8 +52,7 @@ export async function listMatches(
     .filter((connection) => !isLapsedRequest(connection, now))
     .flatMap((connection) => connection.memberIds);
   const excludedIds = new Set([viewerId, ...skippedIds, ...blockedIds, ...connectedIds]);
-  const candidateIds = await findCandidateIds({ viewer, filter, excludedIds, now, readBucket });
-  const vectors = await findGoalVectors(candidateIds.slice(0, SCORED_CANDIDATE_COUNT));
+  const vectors = await findCandidates({ viewer, filter, excludedIds, now, readBucket });
   const candidates = vectors.filter(({ modelName }) => modelName === viewerVector.modelName);
 
   // The index lags behind profiles, so each top-ranked candidate is checked against its current profile.
