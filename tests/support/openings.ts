@@ -1,3 +1,4 @@
+import type { Page } from '@carrel/common/api/endpoint';
 import {
   acceptApplicationEndpoint,
   getOpeningEndpoint,
@@ -5,7 +6,6 @@ import {
   postOpeningEndpoint,
   submitApplicationEndpoint,
   type NewOpening,
-  type Page,
 } from '@carrel/common/api/openings';
 import { DAY_MS } from '@carrel/common/duration';
 import { backend } from './backend';

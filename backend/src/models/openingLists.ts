@@ -1,9 +1,8 @@
-import { ApiError } from '@carrel/common/api/endpoint';
+import { ApiError, type Page } from '@carrel/common/api/endpoint';
 import type {
   Applicant,
   ApplicantQuery,
   OpeningView,
-  Page,
   PageCursor,
   RankingCursor,
 } from '@carrel/common/api/openings';
@@ -34,7 +33,7 @@ interface PageOptions {
 async function readPageByCreation<Entity extends { createdAt: Date }>(
   query: Query<Entity>,
   { cursor, direction = 'desc', pageSize = OPENING_PAGE_SIZE }: PageOptions,
-): Promise<Page<Entity>> {
+): Promise<Page<Entity, PageCursor>> {
   let pageQuery = query.orderBy('createdAt', direction).orderBy(FieldPath.documentId(), direction);
   if (cursor) pageQuery = pageQuery.startAfter(new Date(cursor.time), cursor.id);
   const { docs } = await pageQuery.limit(pageSize).get();
@@ -59,7 +58,7 @@ export async function listAppliedOpenings(
   student: Profile,
   cursor: PageCursor | null,
   now: Date,
-): Promise<Page<OpeningView>> {
+): Promise<Page<OpeningView, PageCursor>> {
   const page = await readPageByCreation(queryApplicationsBy(student.userId), { cursor });
   const openings = await readDocuments(
     page.items.map(({ openingId }) => getOpenings().doc(openingId)),
@@ -77,7 +76,7 @@ export async function listPostedOpenings(
   professor: Profile,
   cursor: PageCursor | null,
   now: Date,
-): Promise<Page<OpeningView>> {
+): Promise<Page<OpeningView, PageCursor>> {
   const page = await readPageByCreation(queryOpeningsOf(professor.userId), { cursor });
   const items = await Promise.all(
     page.items.map(async (opening) => ({
@@ -93,7 +92,7 @@ export async function listApplicants(
   professor: Profile,
   { openingId, state, cursor }: ApplicantQuery,
   now: Date,
-): Promise<Page<Applicant>> {
+): Promise<Page<Applicant, PageCursor>> {
   const opening = await getOwnOpening(professor.userId, openingId);
   const canDecide = isOpeningOpen(opening, now) && isVerifiedProfessor(professor);
   if (state === 'pending' && !canDecide) return { items: [], nextCursor: null };

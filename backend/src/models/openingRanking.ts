@@ -1,6 +1,7 @@
-import type { Page, PageCursor, RankingCursor } from '@carrel/common/api/openings';
+import type { Page } from '@carrel/common/api/endpoint';
+import type { RankingCursor } from '@carrel/common/api/openings';
 import type { GoalId } from '@carrel/common/goals';
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, Filter } from 'firebase-admin/firestore';
 import { readQuery } from './database';
 import { getFitKeyTiers, getOpenings, type Opening } from './openings';
 
@@ -17,18 +18,21 @@ function getTiers(goals: GoalId[]): Tier[] {
 }
 
 function getBestTierIndex({ goalKeys }: Opening, tiers: Tier[]): number {
-  return tiers.findIndex((tier) => tier === null || tier.some((key) => goalKeys.includes(key)));
+  return tiers.findIndex((tier) => tier === null || tier.some((key) => goalKeys[key]));
 }
 
-function readTierBatch(tier: Tier | undefined, after: PageCursor | null, now: Date) {
-  let query = getOpenings().where('state', '==', 'open');
-  if (tier) query = query.where('goalKeys', 'array-contains-any', tier);
-  const startKey = after && after.time > now.getTime() ? [new Date(after.time), after.id] : [now];
+function queryTier(tier: Tier | undefined) {
+  if (!tier) return getOpenings().where('state', '==', 'open');
+  const filters = tier.map((key) => Filter.where(new FieldPath('goalKeys', key), '==', true));
+  return getOpenings().where(Filter.or(...filters));
+}
+
+function readTierBatch(tier: Tier | undefined, afterId: string | null, now: Date) {
+  const minUnexpiredId = String(now.getTime() + 1);
   return readQuery(
-    query
-      .orderBy('deadline')
+    queryTier(tier)
       .orderBy(FieldPath.documentId())
-      .startAfter(...startKey)
+      .startAfter(afterId && afterId > minUnexpiredId ? afterId : minUnexpiredId)
       .limit(OPENING_PAGE_SIZE),
   );
 }
@@ -44,20 +48,20 @@ export async function readRankedPage(
 ): Promise<Page<Opening, RankingCursor>> {
   const tiers = getTiers(goals);
   const items: Opening[] = [];
-  let { tierIndex, after } = cursor ?? { tierIndex: 0, after: null };
+  let { tierIndex, afterId } = cursor ?? { tierIndex: 0, afterId: null };
   let readCount = 0;
   while (tierIndex < tiers.length && readCount < SCAN_READ_LIMIT) {
-    const batch = await readTierBatch(tiers[tierIndex], after, now);
+    const batch = await readTierBatch(tiers[tierIndex], afterId, now);
     readCount += Math.max(1, batch.length);
     for (const opening of batch) {
-      after = { time: opening.deadline.getTime(), id: opening.id };
+      afterId = opening.id;
       if (getBestTierIndex(opening, tiers) === tierIndex) items.push(opening);
-      if (items.length === OPENING_PAGE_SIZE) return { items, nextCursor: { tierIndex, after } };
+      if (items.length === OPENING_PAGE_SIZE) return { items, nextCursor: { tierIndex, afterId } };
     }
     if (batch.length < OPENING_PAGE_SIZE) {
       tierIndex++;
-      after = null;
+      afterId = null;
     }
   }
-  return { items, nextCursor: tierIndex < tiers.length ? { tierIndex, after } : null };
+  return { items, nextCursor: tierIndex < tiers.length ? { tierIndex, afterId } : null };
 }

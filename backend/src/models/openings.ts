@@ -17,12 +17,14 @@ const RETENTION_AFTER_DEADLINE_MS = 90 * DAY_MS;
 
 /** `openings/{id}`: server-only. */
 export interface Opening {
+  /** Starts with the deadline, so that ids sort by deadline with no composite index per goal key. */
   id: string;
   professorId: string;
   title: string;
   description: string;
   goals: GoalId[];
-  goalKeys: string[];
+  /** Empty once the opening is closed, which removes it from the ranking's indexes. */
+  goalKeys: Record<string, true>;
   questions: string[];
   seatCount: number;
   freeSeatCount: number;
@@ -63,11 +65,12 @@ export function getFitKeyTiers(goals: GoalId[]): string[][] {
 
 export function buildOpening(professorId: string, fields: NewOpening, now: Date): Opening {
   const deadline = new Date(fields.deadline);
+  const goalKeys = getFitKeyTiers(fields.goals).flat();
   return {
     ...fields,
-    id: randomUUID(),
+    id: `${fields.deadline}_${randomUUID()}`,
     professorId,
-    goalKeys: getFitKeyTiers(fields.goals).flat(),
+    goalKeys: Object.fromEntries(goalKeys.map((goalKey) => [goalKey, true])),
     freeSeatCount: fields.seatCount,
     state: 'open',
     deadline,
@@ -92,5 +95,5 @@ export async function postOpening(professor: Profile, fields: NewOpening, now: D
 }
 
 export function buildOpeningClosure(now: Date) {
-  return { state: 'closed', noticesDueAt: now } satisfies Partial<Opening>;
+  return { state: 'closed', goalKeys: {}, noticesDueAt: now } satisfies Partial<Opening>;
 }

@@ -10,12 +10,7 @@ import {
   MAX_SEAT_COUNT,
 } from '../rules/openings';
 import { createRequiredTextSchema } from '../text';
-import {
-  defineEndpoint,
-  documentIdSchema,
-  emptySchema,
-  type Page as EndpointPage,
-} from './endpoint';
+import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
 
 // Firestore rejects timestamps after the year 9999.
 const epochMsSchema = z.int().min(0).max(Date.UTC(9999, 0));
@@ -26,11 +21,9 @@ export type PageCursor = z.infer<typeof pageCursorSchema>;
 
 const rankingCursorSchema = z.object({
   tierIndex: z.int().min(0),
-  after: pageCursorSchema.nullable(),
+  afterId: documentIdSchema.nullable(),
 });
 export type RankingCursor = z.infer<typeof rankingCursorSchema>;
-
-export type Page<Item, Cursor = PageCursor> = EndpointPage<Item, Cursor>;
 
 const pageRequestSchema = z.object({ cursor: pageCursorSchema.nullable().default(null) });
 const openingReferenceSchema = z.object({ openingId: documentIdSchema });

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@carrel/common/api/endpoint';
+import type { Endpoint, Page } from '@carrel/common/api/endpoint';
 import {
   getOpeningEndpoint,
   listApplicantsEndpoint,
@@ -7,7 +7,7 @@ import {
   listRankedOpeningsEndpoint,
   type Applicant,
   type ApplicationKey,
-  type Page,
+  type PageCursor,
 } from '@carrel/common/api/openings';
 import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
@@ -75,12 +75,12 @@ export function usePagedItems<Item>(endpoint: PagedEndpoint<Item>, input: object
 export function useRemovePendingApplicant({ openingId, studentId }: ApplicationKey) {
   const queryClient = useQueryClient();
   const { path } = listApplicantsEndpoint;
-  const omitApplicant = (page: Page<Applicant>) => ({
+  const omitApplicant = (page: Page<Applicant, PageCursor>) => ({
     ...page,
     items: page.items.filter(({ userId }) => userId !== studentId),
   });
   return () => {
-    queryClient.setQueriesData<InfiniteData<Page<Applicant>>>(
+    queryClient.setQueriesData<InfiniteData<Page<Applicant, PageCursor>>>(
       { queryKey: [path, { openingId, state: 'pending' }] },
       (data) => data && { ...data, pages: data.pages.map(omitApplicant) },
     );
