@@ -18,6 +18,12 @@ interface GridSearch extends PingSearch {
   field: 'cellId' | 'areaId';
 }
 
+function splitIntoGroups(gridIds: string[], groupSize: number): string[][] {
+  return Array.from({ length: Math.ceil(gridIds.length / groupSize) }, (_, index) =>
+    gridIds.slice(index * groupSize, (index + 1) * groupSize),
+  );
+}
+
 async function countUpTo(query: Query<LocationPing>, maxCount: number): Promise<number> {
   return (await query.limit(maxCount).count().get()).data().count;
 }
@@ -41,8 +47,8 @@ async function readInOrder(
   groupSize = MAX_GROUP_SIZE,
 ): Promise<LocationPing[]> {
   const pings: LocationPing[] = [];
-  for (let start = 0; start < gridIds.length && pings.length < limit; start += groupSize) {
-    const group = gridIds.slice(start, start + groupSize);
+  for (const group of splitIntoGroups(gridIds, groupSize)) {
+    if (pings.length >= limit) break;
     pings.push(...(await readGroup(search, group, limit - pings.length)));
   }
   return pings;
@@ -52,14 +58,17 @@ function listAreaIds(cells: NearbyCell[]): string[] {
   return [...new Set(cells.map((cell) => cell.areaId))];
 }
 
-/** Reads the areas whole if they hold few people, and otherwise cell by cell. */
-async function readAreasExactly(search: PingSearch, cells: NearbyCell[], limit: number) {
-  const query = search.query.where('areaId', 'in', listAreaIds(cells));
+/** Reads the areas whole, in two round trips. Returns null if they hold too many pings for `limit`. */
+async function readSparseAreas(search: PingSearch, areaIds: string[], limit: number) {
   const maxCount = limit + MAX_SURPLUS_COUNT;
-  if ((await countUpTo(query, maxCount + 1)) <= maxCount)
-    return (await readQuery(query)).filter(search.isCandidate);
-  const cellIds = cells.map((cell) => getGridId(cell.centre));
-  return readInOrder({ ...search, field: 'cellId' }, cellIds, limit);
+  const queries = splitIntoGroups(areaIds, MAX_GROUP_SIZE).map((group) =>
+    search.query.where('areaId', 'in', group),
+  );
+  const counts = await Promise.all(queries.map((query) => countUpTo(query, maxCount + 1)));
+  if (counts.reduce((total, count) => total + count, 0) > maxCount) return null;
+  const occupiedQueries = queries.filter((_query, index) => counts[index] !== 0);
+  const results = await Promise.all(occupiedQueries.map((query) => readQuery(query)));
+  return results.flat().filter(search.isCandidate);
 }
 
 /**
@@ -69,10 +78,18 @@ async function readAreasExactly(search: PingSearch, cells: NearbyCell[], limit: 
  */
 export async function findNearestPings(search: PingSearch, cells: NearbyCell[], limit: number) {
   const innerAreaIds = listAreaIds(cells.filter((cell) => cell.distanceKm <= EXACT_RADIUS_KM));
+  const innerCellIds = cells
+    .filter((cell) => innerAreaIds.includes(cell.areaId))
+    .map((cell) => getGridId(cell.centre));
+  const innerPings =
+    (await readSparseAreas(search, innerAreaIds, limit)) ??
+    (await readInOrder({ ...search, field: 'cellId' }, innerCellIds, limit));
+  if (innerPings.length >= limit) return innerPings;
+
   const outerAreaIds = listAreaIds(cells).filter((areaId) => !innerAreaIds.includes(areaId));
-  const innerCells = cells.filter((cell) => innerAreaIds.includes(cell.areaId));
-  const innerPings = await readAreasExactly(search, innerCells, limit);
-  const outerSearch: GridSearch = { ...search, field: 'areaId' };
-  const outerPings = await readInOrder(outerSearch, outerAreaIds, limit - innerPings.length);
+  const outerLimit = limit - innerPings.length;
+  const outerPings =
+    (await readSparseAreas(search, outerAreaIds, outerLimit)) ??
+    (await readInOrder({ ...search, field: 'areaId' }, outerAreaIds, outerLimit));
   return [...innerPings, ...outerPings];
 }
