@@ -76,17 +76,19 @@ export function createQuerySource<Entity>(
     isPersisted,
     attach(onValue, onError) {
       // Unchanged documents keep their object identity, so that memoised rows skip rendering.
-      let entitiesById = new Map<string, Entity>();
+      let entitiesById: Map<string, Entity> | undefined;
       return onSnapshot(
         query(collection(getDatabase(), path), ...constraints),
         { includeMetadataChanges: true },
         skipUntilSynced((snapshot) => {
-          for (const change of snapshot.docChanges({ includeMetadataChanges: true }))
-            entitiesById.delete(change.doc.id);
+          const changes = snapshot.docChanges({ includeMetadataChanges: true });
+          // Every reconnect raises snapshots in which only `fromCache` differs.
+          if (entitiesById && changes.length === 0) return;
+          for (const change of changes) entitiesById?.delete(change.doc.id);
           entitiesById = new Map(
             snapshot.docs.map((document) => [
               document.id,
-              entitiesById.get(document.id) ?? convert(document),
+              entitiesById?.get(document.id) ?? convert(document),
             ]),
           );
           onValue([...entitiesById.values()]);
