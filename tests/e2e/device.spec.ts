@@ -32,6 +32,17 @@ test('the conversation list is drawn from storage before any network reply', asy
   await expect(getText(page, 'Private words')).toBeVisible({ timeout: 20_000 });
 });
 
+test('a recent chat that was never opened can be read offline', async ({ openApp }) => {
+  const { alice, bob, connectionId } = await createChat();
+  await sendMessage(bob, connectionId, 'Earlier words');
+  await sendMessage(bob, connectionId, 'Latest words');
+  const page = await openApp(alice, '/chats');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Earlier words'));
+  await page.context().setOffline(true);
+  await getText(page, 'Latest words').click();
+  await expect(getText(page, 'Earlier words')).toBeVisible();
+});
+
 test('a second account on the device sees nothing of the first', async ({ openApp }) => {
   const { page, alice } = await openConversationList(openApp);
   await getText(page, 'Private words').click();

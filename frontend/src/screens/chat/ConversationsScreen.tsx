@@ -10,8 +10,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/TabScreen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SPACING } from '../../utils/theme';
+import { ChatPrefetch } from './ChatPrefetch';
 import { ConversationRow } from './ConversationRow';
 import { useConversations } from './useConversations';
+
+const PREFETCHED_CHAT_COUNT = 3;
 
 export function ConversationsScreen() {
   const { t } = useTranslation();
@@ -53,6 +56,9 @@ export function ConversationsScreen() {
           maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
+      {conversations?.slice(0, PREFETCHED_CHAT_COUNT).map(({ connection: { id, lastMessage } }) => (
+        <ChatPrefetch key={id} connectionId={id} lastMessageId={lastMessage?.id} />
+      ))}
     </TabScreen>
   );
 }
