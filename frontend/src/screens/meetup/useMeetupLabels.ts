@@ -8,7 +8,7 @@ const STATE_KEYS = {
   declined: 'systemMessages.meetupDeclined',
   cancelled: 'systemMessages.meetupCancelled',
   checkedIn: 'systemMessages.meetupCheckedIn',
-  completed: 'common.done',
+  completed: 'meetup.completed',
 } as const;
 
 export function useMeetupLabels(meetup: Meetup) {

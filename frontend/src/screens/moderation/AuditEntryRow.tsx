@@ -32,7 +32,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntryView }) {
       <Icon {...ICONS_BY_ACTION[action]} size={22} />
       <View style={layout.fill}>
         <AppText variant="bodyBold">
-          {joinDetails([t(`moderation.actions.${action}`), getPersonaName(t, subject)])}
+          {joinDetails([t(`auditLog.${action}`), getPersonaName(t, subject)])}
         </AppText>
         <Quotation
           source={[

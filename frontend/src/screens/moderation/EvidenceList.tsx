@@ -10,9 +10,9 @@ import { Quotation } from './Quotation';
 
 const LABEL_KEYS_BY_KIND = {
   message: 'chat.message',
-  requestNote: 'requests.title',
+  requestNote: 'requests.note',
   profile: 'profile.title',
-  opening: 'matches.openings',
+  opening: 'openings.heading',
 } as const;
 
 export function EvidenceList({ report }: { report: ReportDetails }) {

@@ -23,7 +23,7 @@ function ClaimedDetails({ details }: Pick<IdReview, 'details'>) {
   const birthYear = joinDetails([t('onboarding.birthYear'), String(details.birthYear)]);
   const affiliation =
     details.universityName ??
-    t(details.isMinor ? 'profile.stillAtSchool' : 'profile.notAffiliated');
+    t(details.role === 'student' ? 'profile.stillAtSchool' : 'profile.notAffiliated');
   return (
     <Banner icon="search-outline" message={t('moderation.reviewHint')}>
       <AppText variant="title" isUserText>

@@ -48,7 +48,7 @@ export function ReportCaseScreen() {
   const query = useEndpointQuery(getReportEndpoint, { reportId }, { gcTime: 0 });
   return (
     <ModeratorScreen
-      title={t('moderation.screens.Reports')}
+      title={t('report.title')}
       footer={query.data && <ReportActions report={query.data} />}
     >
       <QueryView query={query}>{(report) => <ReportCase report={report} />}</QueryView>

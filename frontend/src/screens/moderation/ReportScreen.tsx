@@ -40,7 +40,7 @@ export function ReportScreen() {
 
   return (
     <EditorScreen
-      title={t('safety.report')}
+      title={t('report.title')}
       saveLabel={t('report.send')}
       hasChanges={Object.keys(formState.dirtyFields).length > 0}
       isSaveDisabled={!reason.value}

@@ -41,7 +41,7 @@ function ApplicationForm({ opening }: { opening: OpeningView }) {
 
   return (
     <EditorScreen
-      title={t('openings.apply')}
+      title={t('openings.application')}
       saveLabel={t('common.send')}
       hasChanges={formState.isDirty}
       mutation={submission}
