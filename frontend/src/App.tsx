@@ -9,6 +9,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { AdaptersContext } from './contexts/AdaptersContext';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { LanguageProvider } from './contexts/LanguageContext';
+import { RecoveryProvider } from './contexts/RecoveryContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { RootSwitch } from './navigation/RootSwitch';
 import type { Adapters } from './types/adapters';
@@ -26,9 +27,11 @@ export function App({ adapters }: { adapters: Adapters }) {
         <AppearanceProvider>
           <LanguageProvider>
             <AppFrame>
-              <ErrorBoundary>
-                <ToastProvider>{(areFontsLoaded || fontError) && <RootSwitch />}</ToastProvider>
-              </ErrorBoundary>
+              <RecoveryProvider>
+                <ErrorBoundary>
+                  <ToastProvider>{(areFontsLoaded || fontError) && <RootSwitch />}</ToastProvider>
+                </ErrorBoundary>
+              </RecoveryProvider>
             </AppFrame>
           </LanguageProvider>
         </AppearanceProvider>

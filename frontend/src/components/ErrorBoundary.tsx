@@ -1,7 +1,17 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
+import { useRestartApp } from '../contexts/RecoveryContext';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
+
+function RecoveryScreen({ onBack }: { onBack?: () => void }) {
+  const restartApp = useRestartApp();
+  return (
+    <Screen title={null} onBack={onBack}>
+      <ErrorState error={null} onRetry={restartApp} />
+    </Screen>
+  );
+}
 
 /** Replaces a subtree that threw while rendering with a recovery screen. */
 export class ErrorBoundary extends Component<
@@ -20,10 +30,6 @@ export class ErrorBoundary extends Component<
 
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <Screen title={null} onBack={this.props.onBack}>
-        <ErrorState error={null} onRetry={() => this.setState({ hasCrashed: false })} />
-      </Screen>
-    );
+    return <RecoveryScreen onBack={this.props.onBack} />;
   }
 }

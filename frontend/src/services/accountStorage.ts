@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parse, stringify } from 'superjson';
 
 const ROOT_PREFIX = 'account/';
+// Text that exists only on this device. Every other entry can be fetched again.
+const UNSENT_TEXT_KEY = new RegExp(`^${ROOT_PREFIX}[^/]+/(outbox|draft|sentText)/`);
 
 /** The signed-in account's data on this device. Reads come from memory, so they are synchronous. */
 export interface AccountStorage {
@@ -24,6 +26,21 @@ export async function clearAccountStorage(): Promise<void> {
   await AsyncStorage.multiRemove(await getAccountKeys());
 }
 
+/** Keeps the outbox and the drafts. An open `AccountStorage` must be opened again afterwards. */
+export async function clearCachedAccountData(): Promise<void> {
+  const keys = await getAccountKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => !UNSENT_TEXT_KEY.test(key)));
+}
+
+/** A corrupt entry counts as absent, since it would otherwise crash every start. */
+function parseEntry<Value>(text: string | null | undefined): Value | undefined {
+  try {
+    return text ? parse<Value>(text) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 /** Also removes what another account left behind when its session expired without a sign-out. */
 export async function openAccountStorage(userId: string): Promise<AccountStorage> {
   const prefix = `${ROOT_PREFIX}${userId}/`;
@@ -44,13 +61,13 @@ export async function openAccountStorage(userId: string): Promise<AccountStorage
 
   return {
     read<Value>(key: string) {
-      const text = entries.get(prefix + key);
-      return text ? parse<Value>(text) : undefined;
+      return parseEntry<Value>(entries.get(prefix + key));
     },
     readAll<Value>(keyPrefix: string) {
-      return [...entries].flatMap(([key, text]) =>
-        text && key.startsWith(prefix + keyPrefix) ? [parse<Value>(text)] : [],
-      );
+      return [...entries]
+        .filter(([key]) => key.startsWith(prefix + keyPrefix))
+        .map(([, text]) => parseEntry<Value>(text))
+        .filter((value) => value !== undefined);
     },
     write,
     writeCache(key, value) {
