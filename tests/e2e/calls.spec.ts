@@ -118,6 +118,20 @@ test('a block by the partner closes the call screen', async ({ openApp }) => {
   await expect(page.getByTestId('call-status')).toBeHidden();
 });
 
+test('during a call, the chat opens and a block from it ends the call', async ({ openApp }) => {
+  const { bob } = await createActiveCall();
+  const page = await openApp(bob, '/', MEDIA_PERMISSIONS);
+  await getButton(page, 'Join').click();
+  await waitUntilConnected(page);
+  await getButton(page, 'Open chat').click();
+  await expect(getButton(page, /^Call in progress/)).toBeVisible();
+  await getButton(page, 'Block or report').click();
+  await getButton(page, 'Block').click();
+  await getButton(page, 'Block').click();
+  await expect(getText(page, 'This chat has ended.')).toBeVisible();
+  await expect(getButton(page, /^Call in progress/)).toBeHidden();
+});
+
 test('an unanswered call stops ringing and posts a missed-call message', async ({ openApp }) => {
   const { alice, connectionId } = await createChat();
   const page = await openApp(alice, `/chat/${connectionId}`, MEDIA_PERMISSIONS);

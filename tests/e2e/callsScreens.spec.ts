@@ -34,6 +34,9 @@ test('audit: an anonymous call', async ({ openApp }) => {
   await waitUntilConnected(page);
   await page.getByRole('switch', { name: 'Mute' }).check();
   await auditScreen(page, 'call-anonymous');
+
+  await getButton(page, 'Minimise').click();
+  await auditScreen(page, 'call-minimised');
 });
 
 test('audit: a video call after a reveal', async ({ openApp }) => {

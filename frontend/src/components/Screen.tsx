@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { CallBarContext } from '../contexts/CallBarContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { layout } from '../utils/layout';
 import { SPACING } from '../utils/theme';
@@ -36,6 +37,7 @@ export function Screen({
 }: ScreenProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const callBar = use(CallBarContext);
   return (
     <SafeAreaView edges={safeEdges} style={layout.fill}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
@@ -52,6 +54,7 @@ export function Screen({
           </View>
           {actions}
         </View>
+        {callBar}
         {!isOnline && (
           <Banner
             isInset

@@ -7,6 +7,9 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { RADII, SPACING, type Palette } from '../../utils/theme';
 
+// The icon set has no hang-up symbol; this turns the handset face down.
+export const HANG_UP_TRANSFORM = [{ rotate: '135deg' }];
+
 interface CallControlProps extends AppPressableProps {
   icon: IconName;
   variant?: 'toggle' | 'answer' | 'end';
@@ -68,6 +71,5 @@ const createStyles = (palette: Palette) =>
     toggle: { backgroundColor: palette.border },
     toggleOn: { backgroundColor: palette.text },
     answer: { backgroundColor: palette.success },
-    // The icon set has no hang-up symbol; this turns the handset face down.
-    end: { backgroundColor: palette.danger, transform: [{ rotate: '135deg' }] },
+    end: { backgroundColor: palette.danger, transform: HANG_UP_TRANSFORM },
   });

@@ -1,76 +1,59 @@
 import { endCallEndpoint } from '@carrel/common/api/calls';
-import { useState, type PropsWithChildren } from 'react';
-import { useAdapters } from '../../contexts/AdaptersContext';
-import { useConnections } from '../../contexts/ConnectionsContext';
-import { useSession } from '../../contexts/SessionContext';
+import { createContext, use, useState, type PropsWithChildren } from 'react';
+import { CallBarContext } from '../../contexts/CallBarContext';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
-import { useLiveData } from '../../hooks/useLiveData';
-import { getOpenCallsSource } from '../../services/calls';
-import { CallOverlay } from './CallOverlay';
+import { CallBar } from './CallBar';
 import { IncomingCallScreen } from './IncomingCallScreen';
 import { JoinedCallScreen } from './JoinedCallScreen';
 import { JoinCallContext, type JoinedCall } from './useJoinCall';
+import { useOpenCall } from './useOpenCall';
 
-function useOpenCall() {
-  const { userId } = useSession();
-  const { callTransport } = useAdapters();
-  const call = useLiveData(callTransport ? getOpenCallsSource(userId) : null)?.[0];
-  const connection = useConnections()?.find(({ id }) => id === call?.connectionId);
-  if (!call || connection?.state !== 'active') return null;
-  return { call, connection, isOutgoing: call.state === 'ringing' && call.callerId === userId };
-}
+const IsCallExpandedContext = createContext(false);
 
-interface OpenCallProps {
-  joinedCall: JoinedCall | null;
-  onLeave: () => void;
-}
-
-function OpenCall({ joinedCall, onLeave }: OpenCallProps) {
-  const openCall = useOpenCall();
-  const [dismissedCallId, setDismissedCallId] = useState<string>();
+/** Shows the member's ringing or active call: over the open screen, or minimised to a bar in it. */
+export function CallHost({ children }: PropsWithChildren) {
+  const [lastJoinedCall, setLastJoinedCall] = useState<JoinedCall | null>(null);
+  const [leftCallId, setLeftCallId] = useState<string>();
+  const [minimisedCallId, setMinimisedCallId] = useState<string>();
   const endCall = useEndpointMutation(endCallEndpoint);
-  if (!openCall) return null;
+  const openCall = useOpenCall(lastJoinedCall?.callId, leftCallId);
+  const callId = openCall?.call.id;
+  const joinedCall = lastJoinedCall?.callId === callId ? lastJoinedCall : null;
 
-  const { call, connection, isOutgoing } = openCall;
-  const isJoined = joinedCall?.callId === call.id;
-  if (!isJoined && (isOutgoing || dismissedCallId === call.id)) return null;
-
-  const dismissCall = () => setDismissedCallId(call.id);
   /** Leaves without waiting for the server, which times the call out if the request is lost. */
-  function hangUp() {
-    dismissCall();
-    onLeave();
-    endCall.mutate({ callId: call.id });
+  function hangUp(endedCallId: string) {
+    setLeftCallId(endedCallId);
+    setLastJoinedCall(null);
+    endCall.mutate({ callId: endedCallId });
   }
 
+  const callProps = openCall && {
+    ...openCall,
+    isMinimised: callId === minimisedCallId,
+    onMinimise: () => setMinimisedCallId(callId),
+    onExpand: () => setMinimisedCallId(undefined),
+    onHangUp: () => hangUp(openCall.call.id),
+  };
+  const callBar = callProps?.isMinimised && <CallBar {...callProps} joinedCall={joinedCall} />;
+
   return (
-    <CallOverlay key={call.id} mode={call.mode} onClose={dismissCall}>
-      {isJoined ? (
+    <JoinCallContext value={setLastJoinedCall}>
+      <IsCallExpandedContext value={callProps !== null && !callProps.isMinimised}>
+        <CallBarContext value={callBar}>{children}</CallBarContext>
+      </IsCallExpandedContext>
+      {callProps && !joinedCall && <IncomingCallScreen key={callId} {...callProps} />}
+      {callProps && joinedCall && (
         <JoinedCallScreen
-          call={call}
-          connection={connection}
+          key={callId}
+          {...callProps}
           initialCameraState={joinedCall.cameraState}
-          onHangUp={hangUp}
-        />
-      ) : (
-        <IncomingCallScreen
-          call={call}
-          connection={connection}
-          onDismiss={dismissCall}
-          onHangUp={hangUp}
+          isMuted={joinedCall.isMuted}
+          onToggleMute={() => setLastJoinedCall({ ...joinedCall, isMuted: !joinedCall.isMuted })}
         />
       )}
-    </CallOverlay>
-  );
-}
-
-/** Shows the member's ringing or active call over whatever screen is open. */
-export function CallHost({ children }: PropsWithChildren) {
-  const [joinedCall, setJoinedCall] = useState<JoinedCall | null>(null);
-  return (
-    <JoinCallContext value={setJoinedCall}>
-      {children}
-      <OpenCall joinedCall={joinedCall} onLeave={() => setJoinedCall(null)} />
     </JoinCallContext>
   );
 }
+
+/** True while a call fills the screen. */
+export const useIsCallExpanded = () => use(IsCallExpandedContext);

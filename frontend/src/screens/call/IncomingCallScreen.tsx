@@ -4,14 +4,13 @@ import type { Connection } from '@carrel/common/entities/connection';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
 import { useIsForeground } from '../../hooks/useIsInView';
 import { usePartner } from '../../hooks/usePartner';
 import { callEndpoint } from '../../services/apiClient';
 import { announceToScreenReader } from '../../utils/announce';
 import { AnonymityBanner, JoinError } from './CallBanners';
 import { CallControl, CallControlRow } from './CallControl';
+import { CallOverlay } from './CallOverlay';
 import { CallStage } from './CallStage';
 import { useJoinCall } from './useJoinCall';
 
@@ -36,7 +35,8 @@ function useRinger(isRinging: boolean, announcement: string): void {
 interface IncomingCallScreenProps {
   call: Call;
   connection: Connection;
-  onDismiss: () => void;
+  isMinimised: boolean;
+  onMinimise: () => void;
   onHangUp: () => void;
 }
 
@@ -44,14 +44,15 @@ interface IncomingCallScreenProps {
 export function IncomingCallScreen({
   call,
   connection,
-  onDismiss,
+  isMinimised,
+  onMinimise,
   onHangUp,
 }: IncomingCallScreenProps) {
   const { t } = useTranslation();
   const { name } = usePartner(connection);
   const join = useJoinCall();
   const isRinging = call.state === 'ringing';
-  useRinger(isRinging, t('notices.callIncoming', { name }));
+  useRinger(isRinging && !isMinimised, t('notices.callIncoming', { name }));
 
   function answerCall() {
     // A reveal never turns a camera on, so it counts only if it preceded the call.
@@ -65,11 +66,12 @@ export function IncomingCallScreen({
     });
   }
 
+  if (isMinimised) return null;
   return (
-    <Screen
-      title={t(`call.modes.${call.mode}`)}
-      actions={<IconButton icon="close" label={t('common.close')} onPress={onDismiss} />}
-      footer={
+    <CallOverlay
+      call={call}
+      onMinimise={onMinimise}
+      controls={
         <>
           <JoinError error={join.error} />
           <CallControlRow>
@@ -82,7 +84,7 @@ export function IncomingCallScreen({
             <CallControl
               variant="answer"
               icon={call.mode === 'video' ? 'videocam' : 'call'}
-              label={t(isRinging ? 'common.accept' : 'call.join')}
+              label={t(isRinging ? 'call.answer' : 'call.join')}
               isBusy={join.isPending}
               onPress={answerCall}
             />
@@ -96,6 +98,6 @@ export function IncomingCallScreen({
         isRinging={isRinging}
       />
       <AnonymityBanner connection={connection} />
-    </Screen>
+    </CallOverlay>
   );
 }

@@ -1,29 +1,28 @@
-import { SECOND_MS } from '@carrel/common/duration';
 import type { Call } from '@carrel/common/entities/call';
 import type { Connection } from '@carrel/common/entities/connection';
-import { useEffect, useState } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { useNow } from '../../hooks/useNow';
 import { announceToScreenReader } from '../../utils/announce';
-import { formatDuration } from '../../utils/formatters';
 import { AnonymityBanner, CameraDeniedBanner } from './CallBanners';
 import { CallControl, CallControlRow } from './CallControl';
+import { CallOverlay } from './CallOverlay';
 import { CallStage } from './CallStage';
+import { CallTimer } from './CallTimer';
 import { OwnVideoTile } from './OwnVideoTile';
 import { useCallHeartbeat } from './useCallHeartbeat';
 import { useCallRoom } from './useCallRoom';
 import { requestCameraState, type CameraState } from './useJoinCall';
 
-function CallTimer({ answeredAt }: { answeredAt: Date }) {
-  const elapsedMs = useNow(SECOND_MS).getTime() - answeredAt.getTime();
-  return formatDuration(Math.max(0, elapsedMs / SECOND_MS));
-}
-
 interface JoinedCallScreenProps {
   call: Call;
   connection: Connection;
   initialCameraState: CameraState;
+  isMuted: boolean;
+  isMinimised: boolean;
+  onToggleMute: () => void;
+  onMinimise: () => void;
+  onExpand: () => void;
   onHangUp: () => void;
 }
 
@@ -32,18 +31,30 @@ export function JoinedCallScreen({
   call,
   connection,
   initialCameraState,
+  isMuted,
+  isMinimised,
+  onToggleMute,
+  onMinimise,
+  onExpand,
   onHangUp,
 }: JoinedCallScreenProps) {
   const { t } = useTranslation();
-  const [isMuted, setIsMuted] = useState(false);
   const [cameraState, setCameraState] = useState(initialCameraState);
   const { answeredAt } = call;
   const isVideo = call.mode === 'video';
   const canUseCameras = isVideo && connection.revealedAt !== null;
-  const isCameraOn = canUseCameras && cameraState === 'on';
+  // Nobody sends a picture without seeing their own preview.
+  const isCameraOn = canUseCameras && cameraState === 'on' && !isMinimised;
   const roomName = answeredAt && call.roomName;
   const { connectionState, hasRemoteVideo } = useCallRoom({ roomName, isMuted, isCameraOn });
   useCallHeartbeat(call.id);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  // Only the full screen explains a lost connection.
+  const expandCall = useEffectEvent(onExpand);
+  useEffect(() => {
+    if (connectionState === 'failed') expandCall();
+  }, [connectionState]);
 
   const statusText = t(`call.status.${answeredAt ? connectionState : 'outgoing'}`);
   useEffect(() => announceToScreenReader(statusText), [statusText]);
@@ -52,16 +63,18 @@ export function JoinedCallScreen({
     setCameraState(isCameraOn ? 'off' : await requestCameraState());
   }
 
+  if (isMinimised) return null;
   return (
-    <Screen
-      title={t(`call.modes.${call.mode}`)}
-      footer={
+    <CallOverlay
+      call={call}
+      onMinimise={onMinimise}
+      controls={
         <CallControlRow>
           <CallControl
             icon={isMuted ? 'mic-off' : 'mic'}
             label={t('call.mute')}
             isOn={isMuted}
-            onPress={() => setIsMuted(!isMuted)}
+            onPress={onToggleMute}
           />
           {isVideo && (
             <CallControl
@@ -97,6 +110,6 @@ export function JoinedCallScreen({
         {isVideo && <OwnVideoTile isCameraOn={isCameraOn} />}
       </CallStage>
       <AnonymityBanner connection={connection} />
-    </Screen>
+    </CallOverlay>
   );
 }

@@ -10,6 +10,7 @@ export type CameraState = 'on' | 'off' | 'denied';
 export interface JoinedCall {
   callId: string;
   cameraState: CameraState;
+  isMuted: boolean;
 }
 
 export const JoinCallContext = createContext<((joinedCall: JoinedCall) => void) | null>(null);
@@ -31,7 +32,7 @@ export function useJoinCall(onJoined?: () => void) {
     async mutationFn({ shouldUseCamera, sendRequest }: JoinRequest): Promise<JoinedCall> {
       if (!(await requestMicrophoneAccess())) throw new ApiError('microphone_denied');
       const cameraState = shouldUseCamera ? await requestCameraState() : 'off';
-      return { callId: await sendRequest(cameraState), cameraState };
+      return { callId: await sendRequest(cameraState), cameraState, isMuted: false };
     },
     onSuccess(joinedCall) {
       onJoined?.();

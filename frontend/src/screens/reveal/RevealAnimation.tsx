@@ -14,10 +14,11 @@ import { usePartner } from '../../hooks/usePartner';
 import { announceToScreenReader } from '../../utils/announce';
 import { joinDetails } from '../../utils/formatters';
 import { SPACING } from '../../utils/theme';
+import { useIsCallExpanded } from '../call/CallHost';
 import { Confetti } from './Confetti';
 import { FlipCard } from './FlipCard';
 
-/** Plays when the reveal happens, or on the first visit to the chat after it. */
+/** Plays at the reveal or on the next visit to the chat, but not over a full-screen call. */
 export function RevealAnimation({ connection }: { connection: Connection }) {
   const { t } = useTranslation();
   const { profile, identity } = useAccount();
@@ -27,7 +28,9 @@ export function RevealAnimation({ connection }: { connection: Connection }) {
   const [isUnseen, setIsUnseen] = useState(
     !revealedAt || (lastReadAt !== undefined && lastReadAt < revealedAt),
   );
-  const revealedName = isUnseen ? partner.identity?.realName : undefined;
+  const isCallExpanded = useIsCallExpanded();
+  const shouldPlay = isUnseen && !isCallExpanded;
+  const revealedName = shouldPlay ? partner.identity?.realName : undefined;
 
   useEffect(() => {
     if (!revealedName) return;
@@ -35,7 +38,7 @@ export function RevealAnimation({ connection }: { connection: Connection }) {
     void notificationAsync(NotificationFeedbackType.Success);
   }, [revealedName, t]);
 
-  if (!revealedAt || !isUnseen || !partner.persona) return null;
+  if (!revealedAt || !shouldPlay || !partner.persona) return null;
   const closeAnimation = () => setIsUnseen(false);
   return (
     <FullScreenModal label={t('reveal.greeting')} onClose={closeAnimation}>
