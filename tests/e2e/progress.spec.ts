@@ -11,13 +11,23 @@ import { expect, test } from './support/fixtures';
 /** Samples the banner on every frame, since it can come and go between two polls of a slow test. */
 async function recordCelebrations(page: Page) {
   const samples = await page.evaluateHandle(() => {
-    const recorded = { text: new Set(), transform: new Set(), isHitTarget: new Set() };
+    const recorded = {
+      text: new Set(),
+      transform: new Set(),
+      isHitTarget: new Set(),
+      coversTitle: new Set(),
+    };
     requestAnimationFrame(function sampleBanner() {
       const banner = document.querySelector<HTMLElement>('[data-testid="celebration"]');
       if (banner) {
         const { x, y, width, height } = banner.getBoundingClientRect();
         recorded.text.add((banner.lastElementChild as HTMLElement).innerText);
         recorded.transform.add(getComputedStyle(banner).transform);
+        recorded.coversTitle.add(
+          [...document.querySelectorAll('h1')].some(
+            (title) => title.innerText === 'Progress' && title.getBoundingClientRect().bottom > y,
+          ),
+        );
         recorded.isHitTarget.add(
           banner.contains(document.elementFromPoint(x + width / 2, y + height / 2)),
         );
@@ -26,7 +36,7 @@ async function recordCelebrations(page: Page) {
     });
     return recorded;
   });
-  return (name: 'text' | 'transform' | 'isHitTarget') =>
+  return (name: 'text' | 'transform' | 'isHitTarget' | 'coversTitle') =>
     samples.evaluate((recorded, key) => [...recorded[key]], name);
 }
 
@@ -56,6 +66,7 @@ test('only what is earned after start-up is celebrated', async ({ openDevice }) 
 
 for (const { title, sampleName, expected } of [
   { title: 'a celebration does not intercept touches', sampleName: 'isHitTarget', expected: false },
+  { title: 'a celebration leaves the title visible', sampleName: 'coversTitle', expected: false },
   {
     title: 'with reduced motion, a celebration stays still',
     sampleName: 'transform',

@@ -1,20 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHeaderBottom } from '../hooks/useHeaderBottom';
 import { useStyles } from '../hooks/useStyles';
 import { RADII, SPACING, type Palette } from '../utils/theme';
 import { AppText } from './AppText';
 
-const HEADER_CLEARANCE = 60;
-
 /** Shown at the top, where the keyboard cannot cover it. The provider announces it to screen readers. */
 export function Toast({ message }: { message: string }) {
-  const { top } = useSafeAreaInsets();
+  const top = useHeaderBottom();
   return (
-    <View
-      aria-hidden
-      testID="toast"
-      style={[useStyles(createStyles).toast, { top: top + HEADER_CLEARANCE }]}
-    >
+    <View aria-hidden testID="toast" style={[useStyles(createStyles).toast, { top }]}>
       <AppText variant="detail" tone="background" isCentered>
         {message}
       </AppText>

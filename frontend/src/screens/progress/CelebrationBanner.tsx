@@ -9,9 +9,9 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useHeaderBottom } from '../../hooks/useHeaderBottom';
 import { useStyles } from '../../hooks/useStyles';
 import { announceToScreenReader } from '../../utils/announce';
 import { joinDetails } from '../../utils/formatters';
@@ -45,7 +45,7 @@ function describeCelebration(t: TFunction, celebration: Celebration) {
 
 export function CelebrationBanner({ celebration }: { celebration: Celebration }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const top = useHeaderBottom();
   const styles = useStyles(createStyles);
   const { title, detail } = describeCelebration(t, celebration);
   const scale = useSharedValue(1);
@@ -60,11 +60,7 @@ export function CelebrationBanner({ celebration }: { celebration: Celebration })
   }, [celebration, title, detail, scale]);
 
   return (
-    <Animated.View
-      aria-hidden
-      testID="celebration"
-      style={[styles.banner, { top: top + SPACING.xs }, animatedStyle]}
-    >
+    <Animated.View aria-hidden testID="celebration" style={[styles.banner, { top }, animatedStyle]}>
       {celebration.kind === 'achievement' ? (
         <Medal achievement={celebration.achievement} size={36} />
       ) : (
