@@ -56,9 +56,15 @@ describe('sign-up', () => {
     [{ pseudonym: 'Ada Lovelace' }, 'invalid_request'],
     [{ acceptsRules: false }, 'invalid_request'],
     [{ universityId: null }, 'university_required'],
+    [{ universityId: null, birthYear: getBirthYear(20) }, 'university_required'],
     [{ universityId: 'invented.edu' }, 'university_required'],
   ])('%j is refused with %s', async (overrides, code) => {
     await expect(createMember(overrides)).rejects.toMatchObject({ code });
+  });
+
+  test('a 19-year-old student can still be at school', async () => {
+    const member = await createMember({ universityId: null, birthYear: getBirthYear(19) });
+    expect((await findUser(member.userId)).status).toBe('active');
   });
 
   test('a second request cannot change the birth year', async () => {

@@ -1,7 +1,7 @@
 import { ApiError } from '@carrel/common/api/endpoint';
 import type { MentoringSettings } from '@carrel/common/api/profiles';
 import type { Profile } from '@carrel/common/entities/profile';
-import { isAdult } from '@carrel/common/rules/age';
+import { isSchoolAge } from '@carrel/common/rules/age';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { getCollection, readDocument, readDocuments } from './database';
@@ -23,13 +23,13 @@ export async function updateProfile(userId: string, changes: Partial<Profile>): 
   await getProfiles().doc(userId).update(changes);
 }
 
-/** Only mentors ("not affiliated") and minors ("still at school") may have no university. */
+/** Only mentors ("not affiliated") and pupils ("still at school") may have no university. */
 export async function resolveAffiliation(
   person: Pick<Profile, 'role' | 'adultFrom'>,
   universityId: string | null,
   now: Date,
 ): Promise<Pick<Profile, 'universityId' | 'universityName'>> {
-  if (universityId === null && (person.role === 'mentor' || !isAdult(person, now))) {
+  if (universityId === null && (person.role === 'mentor' || isSchoolAge(person, now))) {
     return { universityId: null, universityName: null };
   }
   const university = universityId === null ? undefined : await findUniversity(universityId);

@@ -1,30 +1,9 @@
-import { foldForSearch } from '@carrel/common/text';
+import type { SearchResult } from 'minisearch';
 import { memoize } from '../utils/memoize';
 import { loadUniversitiesById, type UniversityRecord } from './universities';
+import { isUniversityWord, splitWords } from './universityNames';
 
 const MAX_RESULT_COUNT = 20;
-const STOP_WORDS = new Set([
-  'of',
-  'the',
-  'and',
-  'at',
-  'in',
-  'de',
-  'do',
-  'da',
-  'di',
-  'du',
-  'la',
-  'der',
-  'fur',
-]);
-const UNIVERSITY_WORD = /^uni[vw]er[sz]/;
-
-function splitWords(text: string): string[] {
-  return foldForSearch(text)
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .filter((word) => word && !STOP_WORDS.has(word));
-}
 
 function getNames(university: UniversityRecord): string[][] {
   return [university.name, ...university.aliases].map(splitWords);
@@ -36,7 +15,7 @@ function getAcronym(words: string[]): string {
 
 /** "University of São Paulo" and "sao paulo" both give "sao paulo". */
 function getDistinctiveName(words: string[]): string {
-  return words.filter((word) => !UNIVERSITY_WORD.test(word)).join(' ');
+  return words.filter((word) => !isUniversityWord(word)).join(' ');
 }
 
 /** Text relevance cannot tell MIT from a college with "MIT" in its name, so exact matches rank first. */
@@ -52,10 +31,8 @@ function getExactnessRank(university: UniversityRecord, queryWords: string[]): n
     names.some((words) => getAcronym(words) === query),
   ];
   const signalCount = signals.filter(Boolean).length;
-  // The source also lists schools and colleges; the weights rank them below and break ties.
-  const isUniversity = names
-    .flat()
-    .some((word) => UNIVERSITY_WORD.test(word) || word === 'institute');
+  // The source also lists colleges; the weights rank them below and break ties.
+  const isUniversity = names.flat().some((word) => isUniversityWord(word) || word === 'institute');
   const hasAcademicDomain = /\.(edu|ac\.\w\w)$/.test(university.id);
   return signalCount + (isUniversity ? 1.5 : 0) + (hasAcademicDomain ? 0.25 : 0);
 }
@@ -68,6 +45,7 @@ const loadSearchIndex = memoize(async () => {
   const index = new MiniSearch<{ id: string; text: string }>({
     fields: ['text'],
     tokenize: splitWords,
+    processTerm: (word) => (isUniversityWord(word) ? 'university' : word),
     searchOptions: {
       combineWith: 'AND',
       prefix: true,
@@ -82,15 +60,50 @@ const loadSearchIndex = memoize(async () => {
   return index;
 });
 
-export async function searchUniversities(query: string): Promise<UniversityRecord[]> {
-  const [index, universitiesById] = await Promise.all([loadSearchIndex(), loadUniversitiesById()]);
-  const queryWords = splitWords(query);
-  return index
-    .search(query)
-    .slice(0, 20 * MAX_RESULT_COUNT)
-    .flatMap((result) => universitiesById.get(result.id as string) ?? [])
-    .map((university) => ({ university, rank: getExactnessRank(university, queryWords) }))
+/** Equal ranks keep their order of text relevance. */
+function takeTopRanked(
+  universities: UniversityRecord[],
+  getRank: (university: UniversityRecord) => number,
+): UniversityRecord[] {
+  return universities
+    .map((university) => ({ university, rank: getRank(university) }))
     .sort((first, second) => second.rank - first.rank)
     .slice(0, MAX_RESULT_COUNT)
     .map(({ university }) => university);
+}
+
+/** Matches a pasted web or e-mail address, at any subdomain. */
+function findByAddress(query: string, universities: UniversityRecord[]) {
+  const host = /(?:^|@|\/\/)([\w.-]+\.\w+)(?:\/|$)/.exec(query.toLowerCase())?.[1];
+  if (!host) return undefined;
+  return universities.find(({ domains }) =>
+    domains.some((domain) => `.${host}`.endsWith(`.${domain}`)),
+  );
+}
+
+export async function searchUniversities(query: string): Promise<UniversityRecord[]> {
+  const [index, universitiesById] = await Promise.all([loadSearchIndex(), loadUniversitiesById()]);
+  const addressMatch = findByAddress(query, [...universitiesById.values()]);
+  if (addressMatch) return [addressMatch];
+  const queryWords = splitWords(query);
+  const toUniversities = (results: SearchResult[]) =>
+    results
+      .slice(0, 20 * MAX_RESULT_COUNT)
+      .flatMap((result) => universitiesById.get(result.id as string) ?? []);
+
+  const fullMatches = toUniversities(index.search(query));
+  if (fullMatches.length > 0)
+    return takeTopRanked(fullMatches, (university) => getExactnessRank(university, queryWords));
+
+  // People add a city, or type the local form of a name that the source has only in English.
+  const partialMatches = toUniversities(
+    index.search(getDistinctiveName(queryWords), {
+      combineWith: 'OR',
+      prefix: false,
+      fuzzy: (word) => (word.length > 7 ? 0.3 : false),
+    }),
+  );
+  return takeTopRanked(partialMatches, ({ id }) =>
+    Number(queryWords.some((word) => id.startsWith(`${word}.`))),
+  );
 }

@@ -1,5 +1,8 @@
+import type { MemberRole } from '../entities/user';
+
 export const LOWEST_MINIMUM_AGE = 13;
 export const ADULT_AGE = 18;
+const ADULT_SCHOOL_YEARS = 2;
 const MAX_AGE = 120;
 
 export interface BirthDetails {
@@ -34,4 +37,10 @@ export function getAdultFrom(birth: BirthDetails, now: Date): Date {
 
 export function isAdult(person: { adultFrom: Date }, now: Date): boolean {
   return person.adultFrom <= now;
+}
+
+/** Whether "Still at school" is a choice. In many countries, school ends at 18 or 19. */
+export function isSchoolAge(person: { role: MemberRole; adultFrom: Date }, now: Date): boolean {
+  const adultYears = now.getUTCFullYear() - person.adultFrom.getUTCFullYear();
+  return person.role === 'student' && adultYears < ADULT_SCHOOL_YEARS;
 }

@@ -8,6 +8,7 @@ import { useEndpointQuery } from '../hooks/useEndpoint';
 import { joinDetails } from '../utils/formatters';
 import { AppText } from './AppText';
 import { ChoiceRow } from './ChoiceRow';
+import { ContactLine } from './ContactLine';
 import { QueryView } from './QueryView';
 import { RowGroup } from './RowGroup';
 import { TextField } from './TextField';
@@ -19,12 +20,12 @@ export type UniversityChoice = Pick<University, 'id' | 'name'> | null | undefine
 
 interface UniversityPickerProps {
   role: MemberRole;
-  isMinor: boolean;
+  isSchoolAge: boolean;
   choice: UniversityChoice;
   onChange: (choice: UniversityChoice) => void;
 }
 
-export function UniversityPicker({ role, isMinor, choice, onChange }: UniversityPickerProps) {
+export function UniversityPicker({ role, isSchoolAge, choice, onChange }: UniversityPickerProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
@@ -35,7 +36,14 @@ export function UniversityPicker({ role, isMinor, choice, onChange }: University
   );
 
   function renderResults({ universities }: { universities: University[] }) {
-    if (universities.length === 0) return <AppText tone="muted">{t('common.noResults')}</AppText>;
+    if (universities.length === 0) {
+      return (
+        <>
+          <AppText tone="muted">{t('profile.universityMissing')}</AppText>
+          <ContactLine />
+        </>
+      );
+    }
     return (
       <RowGroup>
         {universities.map((university) => (
@@ -53,6 +61,15 @@ export function UniversityPicker({ role, isMinor, choice, onChange }: University
 
   return (
     <>
+      {(isSchoolAge || role === 'mentor') && (
+        <RowGroup>
+          <ChoiceRow
+            label={t(isSchoolAge ? 'profile.stillAtSchool' : 'profile.notAffiliated')}
+            isSelected={choice === null}
+            onPress={() => onChange(null)}
+          />
+        </RowGroup>
+      )}
       <TextField
         label={t('common.search')}
         hint={t('profile.universityHint')}
@@ -64,15 +81,6 @@ export function UniversityPicker({ role, isMinor, choice, onChange }: University
       {query === '' && choice && (
         <RowGroup>
           <ChoiceRow label={choice.name} isSelected onPress={() => onChange(choice)} />
-        </RowGroup>
-      )}
-      {(isMinor || role === 'mentor') && (
-        <RowGroup>
-          <ChoiceRow
-            label={t(isMinor ? 'profile.stillAtSchool' : 'profile.notAffiliated')}
-            isSelected={choice === null}
-            onPress={() => onChange(null)}
-          />
         </RowGroup>
       )}
     </>

@@ -94,7 +94,7 @@ export function UniversityList({ children }: PropsWithChildren) {
       keyExtractor={(card) => card.userId}
       renderItem={({ item }) => (
         <View style={styles.inset}>
-          <PersonLink card={item} />
+          <PersonLink card={{ ...item, universityName: null }} />
         </View>
       )}
       ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { ADULT_AGE, getAge } from '@carrel/common/rules/age';
+import { getAdultFrom, isSchoolAge } from '@carrel/common/rules/age';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
@@ -10,9 +10,11 @@ export function UniversityStep({ form, onBack, onNext }: StepProps) {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'university' });
   const role = form.getValues('role');
-  const isMinor = getAge(getBirthDetails(form.getValues()), new Date()) < ADULT_AGE;
+  const now = new Date();
+  const adultFrom = getAdultFrom(getBirthDetails(form.getValues()), now);
+  const canBeAtSchool = isSchoolAge({ role, adultFrom }, now);
   const isComplete =
-    Boolean(field.value) || (field.value === null && (isMinor || role === 'mentor'));
+    Boolean(field.value) || (field.value === null && (canBeAtSchool || role === 'mentor'));
   return (
     <StepScreen
       stepNumber={2}
@@ -22,7 +24,7 @@ export function UniversityStep({ form, onBack, onNext }: StepProps) {
     >
       <UniversityPicker
         role={role}
-        isMinor={isMinor}
+        isSchoolAge={canBeAtSchool}
         choice={field.value}
         onChange={field.onChange}
       />

@@ -1,6 +1,6 @@
 import { listMatchesEndpoint } from '@carrel/common/api/matches';
 import { setUniversityEndpoint } from '@carrel/common/api/profiles';
-import { isAdult } from '@carrel/common/rules/age';
+import { isSchoolAge } from '@carrel/common/rules/age';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -32,7 +32,7 @@ export function UniversityScreen() {
       )}
       <UniversityPicker
         role={profile.role}
-        isMinor={!isAdult(profile, now)}
+        isSchoolAge={isSchoolAge(profile, now)}
         choice={choice}
         onChange={setChoice}
       />
