@@ -1,18 +1,17 @@
 import {
   FIELD_BY_GOAL,
   GOAL_FIELDS,
-  GOAL_IDS,
   GOALS_BY_FIELD,
   type GoalField,
   type GoalId,
 } from '@carrel/common/goals';
 import { MAX_GOAL_COUNT } from '@carrel/common/limits';
-import { foldForSearch } from '@carrel/common/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../contexts/LanguageContext';
 import { joinDetails } from '../utils/formatters';
+import { searchGoals } from '../utils/searchGoals';
 import { SPACING } from '../utils/theme';
 import { toggleItem } from '../utils/toggleItem';
 import { AppText } from './AppText';
@@ -32,15 +31,16 @@ export function GoalPicker({ caption, selectedGoals, onChange }: GoalPickerProps
   const { formatFraction } = useLanguage();
   const [query, setQuery] = useState('');
   const [field, setField] = useState<GoalField>('studying');
-  const foldedQuery = foldForSearch(query.trim());
+  const isSearching = query.trim() !== '';
+  const listedGoals: readonly GoalId[] = isSearching
+    ? searchGoals(query, (goal) => [t(`goals.${goal}`), t(`goalFields.${FIELD_BY_GOAL[goal]}`)])
+    : GOALS_BY_FIELD[field];
+  const unselectedGoals = listedGoals.filter((goal) => !selectedGoals.includes(goal));
 
-  function matchesQuery(goal: GoalId): boolean {
-    const names = [
-      t(`goals.${goal}`),
-      t(`goalFields.${FIELD_BY_GOAL[goal]}`),
-      goal.replaceAll('-', ' '),
-    ];
-    return names.some((name) => foldForSearch(name).includes(foldedQuery));
+  function toggleGoal(goal: GoalId) {
+    onChange(toggleItem(selectedGoals, goal));
+    // A search with no results left gives way to the fields.
+    if (unselectedGoals.length === 1 && unselectedGoals[0] === goal) setQuery('');
   }
 
   function renderGoal(goal: GoalId) {
@@ -53,14 +53,11 @@ export function GoalPicker({ caption, selectedGoals, onChange }: GoalPickerProps
         icon={isSelected ? 'close' : 'add'}
         isDisabled={!isSelected && selectedGoals.length >= MAX_GOAL_COUNT}
         label={t(`goals.${goal}`)}
-        onPress={() => onChange(toggleItem(selectedGoals, goal))}
+        onPress={() => toggleGoal(goal)}
       />
     );
   }
 
-  const listedGoals: readonly GoalId[] = foldedQuery
-    ? GOAL_IDS.filter(matchesQuery)
-    : GOALS_BY_FIELD[field];
   return (
     <Section caption={joinDetails([caption, formatFraction(selectedGoals.length, MAX_GOAL_COUNT)])}>
       <View style={styles.chips}>{selectedGoals.map(renderGoal)}</View>
@@ -70,7 +67,7 @@ export function GoalPicker({ caption, selectedGoals, onChange }: GoalPickerProps
         onChangeText={setQuery}
         autoCorrect={false}
       />
-      {!foldedQuery && (
+      {!isSearching && (
         <View style={styles.fullBleed}>
           <SegmentTabs
             tabs={GOAL_FIELDS}
@@ -81,9 +78,7 @@ export function GoalPicker({ caption, selectedGoals, onChange }: GoalPickerProps
         </View>
       )}
       {listedGoals.length === 0 && <AppText tone="muted">{t('common.noResults')}</AppText>}
-      <View style={styles.chips}>
-        {listedGoals.filter((goal) => !selectedGoals.includes(goal)).map(renderGoal)}
-      </View>
+      <View style={styles.chips}>{unselectedGoals.map(renderGoal)}</View>
     </Section>
   );
 }

@@ -1,8 +1,7 @@
-import { MAX_ABOUT_LENGTH } from '@carrel/common/limits';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AboutField } from '../../components/AboutField';
 import { ActionButton } from '../../components/ActionButton';
-import { FormTextField } from '../../components/FormTextField';
 import { GoalPicker } from '../../components/GoalPicker';
 import { useIdentityWarning } from '../../hooks/useIdentityWarning';
 import type { StepProps } from './onboardingForm';
@@ -37,14 +36,7 @@ export function GoalsStep({ form, onBack, onNext }: StepProps) {
         selectedGoals={field.value}
         onChange={field.onChange}
       />
-      <FormTextField
-        control={form.control}
-        name="about"
-        label={t('profile.about')}
-        hint={t('profile.aboutHint')}
-        characterLimit={MAX_ABOUT_LENGTH}
-        multiline
-      />
+      <AboutField control={form.control} name="about" />
       {warningDialog}
     </StepScreen>
   );

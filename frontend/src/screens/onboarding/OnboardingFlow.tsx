@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { signOutAndClearDevice } from '../../services/auth';
 import { createRandomAvatar } from '../../utils/avatarArt';
 import { AvatarStep } from './AvatarStep';
@@ -30,7 +30,7 @@ export function OnboardingFlow() {
   });
 
   useEffect(() => {
-    if (stepIndex === 0) return undefined;
+    if (stepIndex === 0 || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       setStepIndex(stepIndex - 1);
       return true;

@@ -1,12 +1,11 @@
 import { aboutSchema } from '@carrel/common/api/accounts';
 import { goalListSchema } from '@carrel/common/goals';
-import { MAX_ABOUT_LENGTH } from '@carrel/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { AboutField } from '../../components/AboutField';
 import { EditorScreen } from '../../components/EditorScreen';
-import { FormTextField } from '../../components/FormTextField';
 import { GoalPicker } from '../../components/GoalPicker';
 import { useAccount } from '../../contexts/AccountContext';
 import { useIdentityWarning } from '../../hooks/useIdentityWarning';
@@ -38,14 +37,7 @@ export function GoalsScreen() {
         selectedGoals={field.value}
         onChange={field.onChange}
       />
-      <FormTextField
-        control={control}
-        name="about"
-        label={t('profile.about')}
-        hint={t('profile.aboutHint')}
-        characterLimit={MAX_ABOUT_LENGTH}
-        multiline
-      />
+      <AboutField control={control} name="about" />
       {warningDialog}
     </EditorScreen>
   );
