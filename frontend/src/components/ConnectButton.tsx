@@ -9,7 +9,11 @@ import { ActionButton } from './ActionButton';
 import { ConnectDialog } from './ConnectDialog';
 
 /** Sends a request, or shows where the existing connection stands. */
-export function ConnectButton({ person }: { person: Pick<PersonCard, 'userId' | 'pseudonym'> }) {
+export function ConnectButton({
+  person,
+}: {
+  person: Pick<PersonCard, 'userId' | 'pseudonym' | 'role'>;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useNow();

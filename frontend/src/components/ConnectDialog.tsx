@@ -9,12 +9,13 @@ import { useEndpointMutation } from '../hooks/useEndpoint';
 import { useIdentityWarning } from '../hooks/useIdentityWarning';
 import { getValidationMessage } from '../utils/errorMessage';
 import { ActionButton } from './ActionButton';
+import { AdultNotice } from './AdultNotice';
 import { Dialog } from './Dialog';
 import { ErrorText } from './ErrorText';
 import { TextField } from './TextField';
 
 interface ConnectDialogProps {
-  person: Pick<PersonCard, 'userId' | 'pseudonym'>;
+  person: Pick<PersonCard, 'userId' | 'pseudonym' | 'role'>;
   onClose: () => void;
 }
 
@@ -39,6 +40,7 @@ export function ConnectDialog({ person, onClose }: ConnectDialogProps) {
 
   return (
     <Dialog title={person.pseudonym} message={t('requests.explanation')} onClose={onClose}>
+      <AdultNotice partnerRole={person.role} />
       <TextField
         value={draft}
         onChangeText={setDraft}

@@ -1,6 +1,8 @@
 import { requestRevealEndpoint, withdrawRevealEndpoint } from '@carrel/common/api/reveal';
+import type { Connection } from '@carrel/common/entities/connection';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
+import { AdultNotice } from '../../components/AdultNotice';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
@@ -10,19 +12,22 @@ import { PersonRow } from '../../components/PersonRow';
 import { useAccount } from '../../contexts/AccountContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
+import { usePartner } from '../../hooks/usePartner';
 
 export type RevealStage = 'idle' | 'waiting' | 'invited';
 
 interface RevealDialogProps {
-  connectionId: string;
+  connection: Connection;
   stage: RevealStage;
   onClose: () => void;
 }
 
-export function RevealDialog({ connectionId, stage, onClose }: RevealDialogProps) {
+export function RevealDialog({ connection, stage, onClose }: RevealDialogProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { profile, identity } = useAccount();
+  const { persona } = usePartner(connection);
+  const connectionId = connection.id;
   const request = useEndpointMutation(requestRevealEndpoint);
   const withdrawal = useEndpointMutation(withdrawRevealEndpoint);
 
@@ -41,6 +46,7 @@ export function RevealDialog({ connectionId, stage, onClose }: RevealDialogProps
 
   return (
     <Dialog title={t('reveal.title')} message={t('reveal.explanation')} onClose={onClose}>
+      <AdultNotice partnerRole={persona?.role} />
       <Card>
         <PersonRow
           avatar={profile.avatar}

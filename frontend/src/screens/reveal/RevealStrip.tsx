@@ -66,7 +66,7 @@ export function RevealStrip({ connection }: { connection: Connection }) {
       />
       {isDialogOpen && (
         <RevealDialog
-          connectionId={connection.id}
+          connection={connection}
           stage={stage}
           onClose={() => setIsDialogOpen(false)}
         />
