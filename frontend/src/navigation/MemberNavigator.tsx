@@ -21,7 +21,8 @@ const Stack = createStackNavigator();
 const SCREEN_ENTRIES = Object.entries(STACK_SCREENS);
 
 const LINKING = {
-  prefixes: [createURL('/')],
+  // The system delivers only the https host that app.config.ts associates.
+  prefixes: [createURL('/'), 'https://*'],
   config: {
     initialRouteName: 'Tabs',
     screens: {
