@@ -8,10 +8,10 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
@@ -23,7 +23,7 @@ import { PagedCardList } from '../../components/PagedCardList';
 
 const TEXT_KEYS_BY_STATE = {
   pending: { label: 'openings.applicants', empty: 'openings.noApplicants' },
-  accepted: { label: 'openings.states.accepted', empty: 'common.nothingYet' },
+  accepted: { label: 'openings.acceptedApplicants', empty: 'common.nothingYet' },
 } as const;
 
 export function ProfessorOpening({ opening }: { opening: OpeningView }) {
@@ -35,6 +35,7 @@ export function ProfessorOpening({ opening }: { opening: OpeningView }) {
   const header = (
     <View style={layout.stack}>
       <OpeningDetails opening={opening} isInitiallyOpen={false} />
+      {opening.isOpen && <CloseOpeningButton opening={opening} />}
       {opening.isOpen ? (
         <ChipGroup
           label={t('openings.applicants')}
@@ -49,11 +50,7 @@ export function ProfessorOpening({ opening }: { opening: OpeningView }) {
     </View>
   );
   return (
-    <StackScreen
-      title={t('openings.heading')}
-      isScrollable={false}
-      actions={opening.isOpen && <CloseOpeningButton opening={opening} />}
-    >
+    <StackScreen title={t('openings.heading')} isScrollable={false}>
       <PagedCardList
         query={query}
         header={header}
@@ -81,7 +78,8 @@ function CloseOpeningButton({ opening }: { opening: OpeningView }) {
   });
   return (
     <>
-      <IconButton
+      <ActionButton
+        variant="quiet"
         icon="lock-closed-outline"
         label={t('openings.close')}
         onPress={() => setIsConfirming(true)}

@@ -79,7 +79,7 @@ function WithdrawButton({ opening }: { opening: OpeningView }) {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={t('common.withdraw')}
+          title={opening.title}
           message={t('openings.withdrawExplanation')}
           confirmLabel={t('common.withdraw')}
           mutation={withdrawal}
