@@ -2,7 +2,13 @@ import { PAGE_SIZE } from '@carrel/backend/models/paging';
 import { setModeratorEndpoint } from '@carrel/common/api/moderation';
 import { randomUUID } from 'node:crypto';
 import { createChat, writeMessage } from '../support/chats';
-import { BAN, createDecidedCase, createModerator, WARNING } from '../support/moderation';
+import {
+  BAN,
+  createCase,
+  createDecidedCase,
+  createModerator,
+  WARNING,
+} from '../support/moderation';
 import { getBubble, getButton, getField, getText, openTab, typeAndSend } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -45,6 +51,17 @@ test('a report is followed through to a ban across three browsers', async ({ ope
     await getButton(reporterPage, /^Notifications/).click();
     await expect(getText(reporterPage, 'A moderator acted on your report.')).toBeVisible();
   });
+});
+
+test('a moderator reads a report in translation, and in the original again', async ({
+  openApp,
+}) => {
+  const { reportId } = await createCase({}, { note: 'Hola' });
+  const page = await openApp(await createModerator(), `/moderation/reports/${reportId}`);
+  await getButton(page, 'Show translation').click();
+  await expect(getText(page, 'Hello')).toBeVisible();
+  await getButton(page, 'Show original').click();
+  await expect(getText(page, 'Hola')).toBeVisible();
 });
 
 test('lifting a ban returns the person to the app', async ({ openApp }) => {

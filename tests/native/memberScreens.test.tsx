@@ -1,3 +1,7 @@
+import {
+  addressStatusEndpoint,
+  sendAddressConfirmationEndpoint,
+} from '@carrel/common/api/accounts';
 import { listMatchesEndpoint } from '@carrel/common/api/matches';
 import { leaderboardEndpoint } from '@carrel/common/api/progress';
 import { partnerIdentityEndpoint } from '@carrel/common/api/reveal';
@@ -31,6 +35,34 @@ test("You shows the member's pseudonym", async () => {
   renderMemberApp();
   await openTab('You');
   expect(await screen.findByText(ALICE.pseudonym)).toBeOnTheScreen();
+});
+
+test('Settings sends the confirmation link for an unconfirmed address', async () => {
+  mockEndpoint(addressStatusEndpoint, () => ({ isConfirmed: false }));
+  mockEndpoint(sendAddressConfirmationEndpoint, () => ({}));
+  renderMemberApp();
+  await openTab('You');
+  await pressControl('Settings');
+  await pressControl(/^Confirm your address/);
+  const toast = await screen.findByTestId('toast', { includeHiddenElements: true });
+  expect(toast).toHaveTextContent('We e-mailed you a link.');
+});
+
+test('a withdrawn request still shows its note and the safety menu', async () => {
+  writeChat({
+    userA: BOB.userId,
+    userB: ALICE.userId,
+    state: 'ended',
+    closedBy: BOB.userId,
+    acceptedAt: null,
+    requestNote: 'An unkind note',
+    requestExpiresAt: new Date('2999-01-01'),
+  });
+  renderMemberApp();
+  await openTab('Chats');
+  await pressControl('Requests');
+  expect(await screen.findByText('An unkind note')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Block or report' })).toBeOnTheScreen();
 });
 
 test.each(['Settings', 'What others see', 'Avatar', 'Real name and photo'])(

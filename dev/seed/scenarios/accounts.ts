@@ -16,7 +16,7 @@ async function createPerson(
   { userId, email, account, realName, isVerified, call }: PersonClient,
   random: Random,
 ) {
-  await getAuth().createUser({ uid: userId, email, password: SEED_PASSWORD });
+  await getAuth().createUser({ uid: userId, email, emailVerified: true, password: SEED_PASSWORD });
   await call(createAccountEndpoint, account);
   await call(setRealNameEndpoint, { realName });
   await call(setPhotoEndpoint, { photoBase64: await drawPortrait(random) });

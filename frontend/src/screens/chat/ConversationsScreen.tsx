@@ -19,11 +19,11 @@ const PREFETCHED_CHAT_COUNT = 3;
 export function ConversationsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { conversations, receivedRequests, sentRequests } = useConversations();
+  const { conversations, receivedRequests, sentRequests, withdrawnRequests } = useConversations();
 
   return (
     <TabScreen title={t('tabs.Chats')} isScrollable={false}>
-      {receivedRequests.length + sentRequests.length > 0 && (
+      {receivedRequests.length + sentRequests.length + withdrawnRequests.length > 0 && (
         <View style={styles.requests}>
           <RowGroup>
             <MenuRow

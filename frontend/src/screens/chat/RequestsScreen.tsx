@@ -5,11 +5,12 @@ import { Section } from '../../components/Section';
 import { StackScreen } from '../../components/StackScreen';
 import { RequestCard } from './RequestCard';
 import { useConversations } from './useConversations';
+import { WithdrawnRequestCard } from './WithdrawnRequestCard';
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const { conversations, receivedRequests, sentRequests } = useConversations();
-  const isEmpty = receivedRequests.length + sentRequests.length === 0;
+  const { conversations, receivedRequests, sentRequests, withdrawnRequests } = useConversations();
+  const isEmpty = receivedRequests.length + sentRequests.length + withdrawnRequests.length === 0;
   return (
     <StackScreen title={t('requests.title')}>
       {!conversations && <LoadingState />}
@@ -18,6 +19,9 @@ export function RequestsScreen() {
       )}
       {receivedRequests.map((request) => (
         <RequestCard key={request.id} request={request} />
+      ))}
+      {withdrawnRequests.map((request) => (
+        <WithdrawnRequestCard key={request.id} request={request} />
       ))}
       {sentRequests.length > 0 && (
         <Section caption={t('common.waiting')}>

@@ -1,4 +1,9 @@
-import { getPartnerId, isOpenRequest, type Connection } from '@carrel/common/entities/connection';
+import {
+  getPartnerId,
+  isOpenRequest,
+  isWithdrawnRequestTo,
+  type Connection,
+} from '@carrel/common/entities/connection';
 import { useConnections } from '../../contexts/ConnectionsContext';
 import { useInbox } from '../../contexts/InboxContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -12,7 +17,7 @@ function getLastActivityAt(connection: Connection): Date {
   return connection.lastMessage?.sentAt ?? connection.acceptedAt ?? connection.createdAt;
 }
 
-/** Splits the member's connections into chats, latest first, and open requests. */
+/** Splits the member's connections into chats, latest first, and requests. */
 export function useConversations() {
   const { userId } = useSession();
   const connections = useConnections();
@@ -37,5 +42,7 @@ export function useConversations() {
       .map((connection) => ({ connection, unreadCount: getUnreadCount(connection) })),
     receivedRequests: requests.filter((request) => request.userB === userId),
     sentRequests: requests.filter((request) => request.userA === userId),
+    withdrawnRequests:
+      connections?.filter((connection) => isWithdrawnRequestTo(connection, userId, now)) ?? [],
   };
 }

@@ -1,12 +1,16 @@
 import { getReportEndpoint, type ReportDetails } from '@carrel/common/api/moderation';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
 import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { Tag } from '../../components/Tag';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useEndpointQuery } from '../../hooks/useEndpoint';
+import { joinDetails } from '../../utils/formatters';
 import { DecisionHistory } from './DecisionHistory';
 import { EvidenceList } from './EvidenceList';
 import { MemberRow } from './MemberRow';
@@ -15,11 +19,14 @@ import { getPartyDetails } from './partyLabels';
 import { Quotation } from './Quotation';
 import { ReportActions } from './ReportActions';
 import { ReportTags } from './ReportTags';
+import { useReportTranslation } from './useReportTranslation';
 
 function ReportCase({ report }: { report: ReportDetails }) {
   const { t } = useTranslation();
   const { formatDate } = useLanguage();
   const reportedAt = formatDate(new Date(report.createdAt), 'dateTime');
+  const { shownReport, translation, isComplete, query, toggleTranslation } =
+    useReportTranslation(report);
   return (
     <>
       <MemberRow persona={report.targetPersona} details={getPartyDetails(t, report.target)} />
@@ -32,11 +39,27 @@ function ReportCase({ report }: { report: ReportDetails }) {
         <Card>
           <Quotation
             source={[...getPartyDetails(t, report.reporter), reportedAt]}
-            text={report.note}
+            text={shownReport.note}
           />
         </Card>
       </Section>
-      <EvidenceList report={report} />
+      <EvidenceList report={shownReport} />
+      {translation && (
+        <AppText variant="detail" tone="muted" isCentered>
+          {joinDetails([
+            t(isComplete ? 'translation.translated' : 'translation.unavailable'),
+            translation.modelLabel,
+          ])}
+        </AppText>
+      )}
+      <ErrorText error={query.error} />
+      <ActionButton
+        variant="link"
+        icon="language"
+        label={t(translation ? 'translation.showOriginal' : 'translation.showTranslation')}
+        isBusy={query.isFetching}
+        onPress={toggleTranslation}
+      />
       <DecisionHistory entries={report.history} />
     </>
   );

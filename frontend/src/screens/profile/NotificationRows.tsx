@@ -7,6 +7,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useLiveData } from '../../hooks/useLiveData';
 import { getPreferencesSource, savePreferences } from '../../services/account';
+import { ConfirmAddressRow } from './ConfirmAddressRow';
 
 export function NotificationRows() {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function NotificationRows() {
         isOn={preferences.digestEnabled}
         onChange={(digestEnabled) => saveChanges({ digestEnabled })}
       />
+      {preferences.digestEnabled && <ConfirmAddressRow />}
     </>
   );
 }
