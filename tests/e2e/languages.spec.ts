@@ -39,6 +39,7 @@ test('Arabic mirrors the layout on an English device, and "0/50" keeps its order
 }) => {
   const { alice, connectionId } = await createChat({ language: 'ar' });
   const page = await openApp(alice, `/chat/${connectionId}`);
+  await expect(page.getByTestId('reveal-progress')).toBeVisible();
   const backButton = await getButton(page, readCatalogue('ar')['common.back']).boundingBox();
   expect(backButton.x).toBeGreaterThan(page.viewportSize().width / 2);
 
