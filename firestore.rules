@@ -42,9 +42,9 @@ service cloud.firestore {
         && isActiveOwner(resource.data.userId);
     }
 
-    // Reports name their reporter, so moderators read those through the API only.
-    match /{collection}/{documentId} {
-      allow read: if collection in ['idRequests', 'auditLog'] && isModerator();
+    // Reports and the audit log go through the API, which hides a moderator's own cases.
+    match /idRequests/{userId} {
+      allow read: if isModerator();
     }
 
     match /connections/{connectionId}/messages/{messageId} {
