@@ -1,3 +1,4 @@
+import { requestDeletionEndpoint } from '@carrel/common/api/accounts';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -71,7 +72,11 @@ describe.each(ENDPOINTS)('$path', ({ path }) => {
   });
 
   test('never answers a malformed body with a 500', async () => {
-    const { body, token } = validRequests.get(path);
+    const { body, token: recordedToken } = validRequests.get(path);
+    // A deletion request revokes the token that made it.
+    const token =
+      path === requestDeletionEndpoint.path ? (await createMember()).token : recordedToken;
+    expect((await postJson(path, null, token)).status).toBe(400);
     const changedBodies = Object.keys(body).map((field) =>
       unexpectedValues.map((value) => ({ ...body, [field]: value })),
     );

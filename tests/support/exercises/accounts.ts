@@ -43,5 +43,7 @@ export async function exerciseAccounts({ student, professor }: Participants) {
   await otherMember.call(checkEligibilityEndpoint, birth);
   await otherMember.call(confirmAdulthoodEndpoint, {});
   await otherMember.call(setUniversityEndpoint, { universityId: 'usp.br' });
-  await otherMember.call(requestDeletionEndpoint, { isConfirmed: true });
+
+  const deletingMember = await createMember();
+  await deletingMember.call(requestDeletionEndpoint, { isConfirmed: true });
 }
