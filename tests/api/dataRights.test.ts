@@ -7,7 +7,7 @@ import { personCardEndpoint } from '@carrel/common/api/profiles';
 import { DAY_MS } from '@carrel/common/duration';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { backend } from '../support/backend';
-import { createChat, listMessages } from '../support/chats';
+import { connectMembers, createChat, getConnection, listMessages } from '../support/chats';
 import { createParticipants, exerciseEveryEndpoint } from '../support/exercises';
 import { getPrivateText } from '../support/exercises/connections';
 import { INDEX_CONFIG } from '../support/indexes';
@@ -102,6 +102,16 @@ test('a deletion request hides the profile at once', async () => {
   await expect(bob.call(personCardEndpoint, { userId: alice.userId })).rejects.toMatchObject({
     code: 'person_unavailable',
   });
+});
+
+test('a deletion request ends more connections than one batch holds', async () => {
+  const member = await createMember();
+  const connectionIds = await Promise.all(
+    Array.from({ length: 21 }, async () => connectMembers(await createMember(), member)),
+  );
+  await member.call(requestDeletionEndpoint, CONFIRMATION);
+  const connections = await Promise.all(connectionIds.map(getConnection));
+  expect(connections.map(({ state }) => state)).toEqual(Array(21).fill('ended'));
 });
 
 test('the purge is not due before day 14', async () => {

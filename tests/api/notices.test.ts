@@ -5,7 +5,13 @@ import { blockUserEndpoint } from '@carrel/common/api/blocks';
 import { HOUR_MS } from '@carrel/common/duration';
 import { describe, expect, test, vi } from 'vitest';
 import { backend } from '../support/backend';
-import { createChat, createRevealedChat, listNoticeKinds, sendMessage } from '../support/chats';
+import {
+  createChat,
+  createRevealedChat,
+  getConnection,
+  listNoticeKinds,
+  sendMessage,
+} from '../support/chats';
 import { createMember, type Member } from '../support/members';
 
 const listPushes = ({ userId }: Member) =>
@@ -35,6 +41,14 @@ describe('inbox and push', () => {
   test("a block removes the pair's notices", async () => {
     const { alice, bob } = await createChat();
     await bob.call(blockUserEndpoint, { userId: alice.userId });
+    expect(await listNoticeKinds(bob)).toEqual([]);
+  });
+
+  test('a notice that is in flight during a block is not kept', async () => {
+    const { alice, bob, connectionId } = await createChat();
+    const connection = await getConnection(connectionId);
+    await bob.call(blockUserEndpoint, { userId: alice.userId });
+    await backend.getContext().emitEvent('revealRequested', { connection, actorId: alice.userId });
     expect(await listNoticeKinds(bob)).toEqual([]);
   });
 

@@ -1,3 +1,4 @@
+import { disableSignIn } from '../models/deletion';
 import { getIdentities } from '../models/identities';
 import { getPreferences } from '../models/preferences';
 import { findProfile } from '../models/profiles';
@@ -17,6 +18,7 @@ export const accountsFeature: Feature = {
       // The trigger can arrive after a ban has been lifted.
       const status = (await findProfile(userId))?.status;
       if (status && status !== 'active') await closeSuspendedAccount(context, userId, status);
+      if (status === 'deleting') await disableSignIn(userId);
     },
   },
   jobs: [sendPasswordResetJob],

@@ -21,6 +21,8 @@ export const chatFeature: Feature = {
       if (profile && profile.role !== 'student' && profile.verificationMethod !== 'document')
         await closeConnectionsWithMinors(context, userId, ['pending', 'active']);
     },
+    adulthoodConfirmed: (context, { userId }) =>
+      closeConnectionsWithMinors(context, userId, ['pending']),
     async profileWritten(_context, { userId, before, after }) {
       if (before && after && !isDeepStrictEqual(before.avatar, after.avatar))
         await refreshPersonas(userId);

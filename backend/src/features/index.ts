@@ -10,6 +10,7 @@ import { moderationFeature } from './moderation';
 import { noticesFeature } from './notices';
 import { officeHoursFeature } from './officeHours';
 import { openingsFeature } from './openings';
+import { pendingEventsFeature } from './pendingEvents';
 import { progressFeature } from './progress';
 import { translationFeature } from './translation';
 import { verificationFeature } from './verification';
@@ -29,6 +30,7 @@ const PRODUCT_FEATURES = [
   verificationFeature,
   moderationFeature,
   noticesFeature,
+  pendingEventsFeature,
 ];
 
 export const PERSONAL_DATA_SOURCES = PRODUCT_FEATURES.flatMap(

@@ -2,6 +2,7 @@ import { getNotices } from '../models/notices';
 import { noticeReceivers } from '../notifications/noticeReceivers';
 import { defineDocumentSource, defineQuerySource } from '../personalData/source';
 import { unsubscribeRoutes } from '../routes/unsubscribe';
+import { enqueueJob } from '../tasks/jobs';
 import {
   requestAddressConfirmation,
   sendAddressConfirmationJob,
@@ -14,6 +15,7 @@ export const noticesFeature: Feature = {
   routes: unsubscribeRoutes,
   receivers: {
     ...noticeReceivers,
+    digestBuilt: (context, { mail }) => enqueueJob(context, sendMailJob, mail),
     async profileWritten(context, { userId, before }) {
       if (!before) await requestAddressConfirmation(context, userId);
     },

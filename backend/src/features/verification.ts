@@ -3,7 +3,12 @@ import {
   queryAddressClaimsOf,
   reapplyAddressClaims,
 } from '../models/emailVerification';
-import { discardIdRequest, getIdPhotos, getIdRequests } from '../models/idRequests';
+import {
+  discardIdRequest,
+  discardOverdueIdRequests,
+  getIdPhotos,
+  getIdRequests,
+} from '../models/idRequests';
 import { defineDocumentSource, defineQuerySource } from '../personalData/source';
 import { verificationRoutes } from '../routes/verification';
 import type { Feature } from './feature';
@@ -12,11 +17,12 @@ export const verificationFeature: Feature = {
   routes: verificationRoutes,
   receivers: {
     accountSuspended: (_context, { userId }) => discardIdRequest(userId),
-    async verificationReset(_context, { userId }) {
-      await discardIdRequest(userId);
+    async verificationReset(_context, { userId, resetAt }) {
+      await discardIdRequest(userId, ({ createdAt }) => createdAt <= resetAt);
       await reapplyAddressClaims(userId);
     },
   },
+  scheduledJobs: [discardOverdueIdRequests],
   personalData: [
     defineDocumentSource('idRequest', (userId) => getIdRequests().doc(userId)),
     defineDocumentSource('idPhoto', (userId) => getIdPhotos().doc(userId)),

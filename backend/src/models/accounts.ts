@@ -13,14 +13,16 @@ import {
 } from '@carrel/common/rules/age';
 import { getAuth } from 'firebase-admin/auth';
 import type { BackendContext } from '../context';
-import { getBannedAddressReference } from './bannedAddresses';
-import { closeConnectionsWithMinors } from './connectionClosure';
-import { createBatch, readDocument, tryCreate } from './database';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
+import { getBannedAddresses, hashSignInAddress } from './bannedAddresses';
+import { createBatch, readDocument, readQuery, tryCreate } from './database';
+import { handleDeletedAuthUser } from './deletion';
 import { getIdentities } from './identities';
 import { getPreferences } from './preferences';
-import { getProfiles, resolveAffiliation, UNVERIFIED, updateProfile } from './profiles';
+import { findProfile, getProfiles, resolveAffiliation, UNVERIFIED } from './profiles';
 import { isGeneratedPseudonym } from './pseudonyms';
-import { findUser, getUsers, type AuthUser } from './users';
+import { getReports } from './reports';
+import { findAuthRecord, findUser, getUsers, type AuthUser } from './users';
 
 /** A refused sign-up leaves no Auth record behind. An existing account is never touched. */
 async function refuseSignUp(userId: string, code: string): Promise<never> {
@@ -28,18 +30,33 @@ async function refuseSignUp(userId: string, code: string): Promise<never> {
   throw new ApiError(code);
 }
 
+/** A deleted account holds its address for as long as a ban can still follow. */
+async function isAddressRefused(addressHash: string): Promise<boolean> {
+  const [ban, deletingUsers, openReports] = await Promise.all([
+    readDocument(getBannedAddresses().doc(addressHash)),
+    readQuery(
+      getUsers().where('addressHash', '==', addressHash).where('status', '==', 'deleting').limit(1),
+    ),
+    readQuery(getReports().where('targetAddressHashes', 'array-contains', addressHash).limit(1)),
+  ]);
+  return ban !== undefined || deletingUsers.length > 0 || openReports.length > 0;
+}
+
+/** Throws unless the person may sign up. Returns the hash of their address. */
 export async function checkEligibility(
   { settings, now }: BackendContext,
   { userId, email }: AuthUser,
   applicant: BirthDetails & { role: MemberRole },
-): Promise<void> {
+): Promise<string> {
   if (!isPlausibleBirthYear(applicant.birthYear, now)) throw new ApiError('invalid_request');
   const age = getAge(applicant, now);
   if (age < settings.MINIMUM_AGE) return refuseSignUp(userId, 'too_young');
-  if (email === null || (await readDocument(getBannedAddressReference(settings, email)))) {
+  const addressHash = email === null ? null : hashSignInAddress(settings, email);
+  if (addressHash === null || (await isAddressRefused(addressHash))) {
     return refuseSignUp(userId, 'sign_up_refused');
   }
   if (applicant.role !== 'student' && age < ADULT_AGE) throw new ApiError('role_requires_adult');
+  return addressHash;
 }
 
 function buildUser(userId: string, { role, birthYear }: NewAccount, now: Date): User {
@@ -94,27 +111,35 @@ export async function createAccount(
   account: NewAccount,
 ) {
   if (!isGeneratedPseudonym(account.pseudonym)) throw new ApiError('invalid_request');
-  await checkEligibility(context, caller, account);
+  const addressHash = await checkEligibility(context, caller, account);
   const { userId } = caller;
   const batch = createBatch()
-    .create(getUsers().doc(userId), buildUser(userId, account, context.now))
+    .create(getUsers().doc(userId), { ...buildUser(userId, account, context.now), addressHash })
     .create(getProfiles().doc(userId), await buildProfile(userId, account, context.now))
     .create(getIdentities().doc(userId), EMPTY_IDENTITY)
     .create(getPreferences().doc(userId), { pushEnabled: true, digestEnabled: true });
   // A repeated request changes nothing, so the role and the birth year cannot be edited.
   await tryCreate(batch.commit());
+  // If the Auth record was deleted during this request, its trigger found no documents.
+  if (!(await findAuthRecord(userId))) await handleDeletedAuthUser(context, userId);
 }
 
 /** Records that the 18th birthday has passed, in the year when it is due. */
-export async function confirmAdulthood(context: BackendContext, profile: Profile): Promise<void> {
-  const { userId } = profile;
+export async function confirmAdulthood(context: BackendContext, userId: string): Promise<void> {
   const user = await findUser(userId);
   if (!user) throw new ApiError('forbidden');
   const adultFrom = getAdultFrom({ birthYear: user.birthYear, hasHadBirthday: true }, context.now);
   if (!isAdult({ adultFrom }, context.now)) throw new ApiError('forbidden');
-  // An ID check confirmed the earlier age group.
-  const resetsVerification = !isAdult(profile, context.now) && hasIdCheck(profile);
-  await updateProfile(userId, { adultFrom, ...(resetsVerification && UNVERIFIED) });
-  if (resetsVerification) await context.emitEvent('verificationReset', { userId });
-  await closeConnectionsWithMinors(context, userId, ['pending']);
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
+    const profile = await findProfile(userId, transaction);
+    if (!profile || isAdult(profile, context.now)) return;
+    // An ID check confirmed the earlier age group.
+    const resetsVerification = hasIdCheck(profile);
+    transaction.update(getProfiles().doc(userId), {
+      adultFrom,
+      ...(resetsVerification && UNVERIFIED),
+    });
+    if (resetsVerification) recordEvent('verificationReset', { userId, resetAt: context.now });
+    recordEvent('adulthoodConfirmed', { userId });
+  });
 }

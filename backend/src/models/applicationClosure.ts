@@ -2,32 +2,33 @@ import { ApiError } from '@carrel/common/api/endpoint';
 import type { ApplicationKey } from '@carrel/common/api/openings';
 import type { Query } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import {
+  buildApplicantNotice,
   findApplication,
   getApplicationReference,
-  notifyApplicant,
   queryApplicationsBy,
   type Application,
 } from './applications';
-import { readQuery, runTransaction } from './database';
+import { readQuery } from './database';
 
 /**
  * Withdraws a pending application if `actorId` is its student, and declines it if `actorId` is its
  * professor. Returns the previous state, or undefined if `actorId` has no such application.
  */
-async function closeIfPending(context: BackendContext, actorId: string, key: ApplicationKey) {
+function closeIfPending(context: BackendContext, actorId: string, key: ApplicationKey) {
   const state = actorId === key.studentId ? 'withdrawn' : 'closed';
-  const previousState = await runTransaction(async (transaction) => {
+  return runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const application = await findApplication(key, transaction);
     if (application?.studentId !== actorId && application?.professorId !== actorId)
       return undefined;
-    if (application.state === 'pending')
+    if (application.state === 'pending') {
       transaction.update(getApplicationReference(key), { state });
+      if (state === 'closed')
+        recordEvent('caseUpdated', buildApplicantNotice(key, 'applicationClosed'));
+    }
     return application.state;
   });
-  if (previousState === 'pending' && state === 'closed')
-    await notifyApplicant(context, key, 'applicationClosed');
-  return previousState;
 }
 
 export async function dismissApplication(

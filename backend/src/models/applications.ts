@@ -6,13 +6,14 @@ import { isAcceptingRequests } from '@carrel/common/rules/availability';
 import { isVerifiedProfessor } from '@carrel/common/rules/openings';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import {
   activateRequest,
   buildRequest,
   readContactPair,
   type ContactPair,
 } from './connectionRequests';
-import { getCollection, readDocument, runTransaction } from './database';
+import { getCollection, readDocument } from './database';
 import { getStoredMatchScore } from './goalVectors';
 import {
   buildOpeningClosure,
@@ -58,12 +59,11 @@ export function buildApplication(
   return { ...fields, openingId, professorId, state: 'pending', expiresAt };
 }
 
-export function notifyApplicant(
-  context: BackendContext,
+export function buildApplicantNotice(
   { openingId, studentId: userId }: ApplicationKey,
   kind: 'applicationAccepted' | 'applicationClosed',
-): Promise<void> {
-  return context.emitEvent('caseUpdated', { userId, kind, causeId: openingId, openingId });
+) {
+  return { userId, kind, causeId: openingId, openingId };
 }
 
 /** Reads the opening without writing it, so that simultaneous applicants do not contend. */
@@ -74,7 +74,7 @@ export async function submitApplication(
 ): Promise<void> {
   if (role !== 'student') throw new ApiError('forbidden');
   const { now } = context;
-  const newApplication = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const opening = await findOpening(openingId, transaction);
     if (!opening) throw new ApiError('not_found');
     const { recipient: professor } = await readContactPair(transaction, {
@@ -85,21 +85,19 @@ export async function submitApplication(
     if (!isOpeningOpen(opening, now)) throw new ApiError('opening_closed');
     if (answers.length !== opening.questions.length) throw new ApiError('invalid_request');
     const previous = await findApplication({ openingId, studentId }, transaction);
-    if (previous?.state === 'pending' || previous?.state === 'accepted') return null;
+    if (previous?.state === 'pending' || previous?.state === 'accepted') return;
     // A second application would overwrite answers that a report needs as evidence.
     if (previous) throw new ApiError('request_closed');
     if (!isVerifiedProfessor(professor) || !isAcceptingRequests(professor))
       throw new ApiError('person_unavailable');
     const application = buildApplication(opening, { studentId, answers, createdAt: now });
     transaction.create(getApplicationReference(application), application);
-    return application;
-  });
-  if (!newApplication) return;
-  await context.emitEvent('caseUpdated', {
-    userId: newApplication.professorId,
-    kind: 'applicationReceived',
-    causeId: openingId,
-    openingId,
+    recordEvent('caseUpdated', {
+      userId: opening.professorId,
+      kind: 'applicationReceived',
+      causeId: openingId,
+      openingId,
+    });
   });
 }
 
@@ -117,10 +115,11 @@ export async function acceptApplication(
   key: ApplicationKey,
 ): Promise<{ connectionId: string; isLastSeat: boolean }> {
   const { now } = context;
-  const acceptance = await runTransaction(async (transaction) => {
+  const connectionId = getConnectionId(professorId, key.studentId);
+  return runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const opening = await getOwnOpening(professorId, key.openingId, transaction);
     const application = await findApplication(key, transaction);
-    if (application?.state === 'accepted') return null;
+    if (application?.state === 'accepted') return { connectionId, isLastSeat: false };
     if (!isOpeningOpen(opening, now)) throw new ApiError('opening_closed');
     if (application?.state !== 'pending') throw new ApiError('request_closed');
     const pair = await readContactPair(transaction, {
@@ -137,13 +136,8 @@ export async function acceptApplication(
       freeSeatCount: opening.freeSeatCount - 1,
       ...(isLastSeat ? buildOpeningClosure(now) : {}),
     });
-    return { connection, isLastSeat };
+    recordEvent('caseUpdated', buildApplicantNotice(key, 'applicationAccepted'));
+    if (connection) recordEvent('connectionAccepted', { connection });
+    return { connectionId, isLastSeat };
   });
-  if (acceptance) await notifyApplicant(context, key, 'applicationAccepted');
-  if (acceptance?.connection)
-    await context.emitEvent('connectionAccepted', { connection: acceptance.connection });
-  return {
-    connectionId: getConnectionId(professorId, key.studentId),
-    isLastSeat: acceptance?.isLastSeat ?? false,
-  };
 }

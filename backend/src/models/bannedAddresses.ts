@@ -3,11 +3,9 @@ import { createKeyedHash } from '../utils/keyedHash';
 import { normalizeEmailAddress } from '../utils/normalizeEmailAddress';
 import { getCollection } from './database';
 
+/** `bannedAddresses/{addressHash}` outlives a purge, so it names nobody. */
 export const getBannedAddresses = () => getCollection<{ createdAt: Date }>('bannedAddresses');
 
-/** The document outlives a purge, so its id is a keyed hash and it names nobody. */
-export function getBannedAddressReference(settings: BackendSettings, email: string) {
-  return getBannedAddresses().doc(
-    createKeyedHash(settings, 'bannedAddress', normalizeEmailAddress(email)),
-  );
+export function hashSignInAddress(settings: BackendSettings, email: string): string {
+  return createKeyedHash(settings, 'bannedAddress', normalizeEmailAddress(email));
 }

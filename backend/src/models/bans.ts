@@ -3,34 +3,36 @@ import type { BanSummary } from '@carrel/common/api/moderation';
 import type { Sanction, User } from '@carrel/common/entities/user';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { addAuditEntry } from './auditLog';
-import { getBannedAddresses, getBannedAddressReference } from './bannedAddresses';
+import { getBannedAddresses, hashSignInAddress } from './bannedAddresses';
 import { loadPersonaLookup } from './caseParties';
-import { getCollection, readDocument, runTransaction } from './database';
+import { getCollection, readDocument } from './database';
 import { createSortKey, readPage } from './paging';
 import { getProfiles } from './profiles';
 import { suspendAccount } from './suspension';
-import { findAuthRecord, findUser, getUsers } from './users';
+import { findAuthRecord, findUser, getUsers, type StoredUser } from './users';
 
 /** `bans/{userId}`: a ban that can be lifted. The purge deletes it and keeps the banned address. */
 interface Ban {
   userId: string;
   sanction: Sanction;
   /** Stored because the person can change their sign-in address while banned. */
-  addressHash: string | null;
+  addressHashes: string[];
   sortKey: string;
 }
 
 export const getBans = () => getCollection<Ban>('bans');
 
-/** The id that the person's sign-in address has, or would have, in `bannedAddresses`. */
-export async function findAddressHash({ settings }: BackendContext, userId: string) {
-  const email = (await findAuthRecord(userId))?.email;
-  return email ? getBannedAddressReference(settings, email).id : null;
+/** The hashes of the person's address at sign-up and of their current one, if they have one. */
+export async function listAddressHashes({ settings }: BackendContext, user: StoredUser) {
+  const email = (await findAuthRecord(user.id))?.email;
+  return [...new Set([user.addressHash, ...(email ? [hashSignInAddress(settings, email)] : [])])];
 }
 
-export function banAddress(transaction: Transaction, addressHash: string | null, now: Date): void {
-  if (addressHash) transaction.set(getBannedAddresses().doc(addressHash), { createdAt: now });
+export function banAddresses(transaction: Transaction, addressHashes: string[], now: Date): void {
+  for (const addressHash of addressHashes)
+    transaction.set(getBannedAddresses().doc(addressHash), { createdAt: now });
 }
 
 /** Writes `status` to the user and the profile, unless that would undo a deletion request. */
@@ -55,14 +57,14 @@ export async function recordBan(
   const user = await findUser(userId, transaction);
   if (!user) throw new ApiError('not_found');
   const earlierBan = await readDocument(getBans().doc(userId), transaction);
-  const addressHash = earlierBan?.addressHash ?? (await findAddressHash(context, userId));
+  const addressHashes = earlierBan?.addressHashes ?? (await listAddressHashes(context, user));
   const sanction: Sanction = { kind: 'ban', reason, note, createdAt: now };
   writeAccountStatus(transaction, user, { status: 'banned', sanction });
-  banAddress(transaction, addressHash, now);
+  banAddresses(transaction, addressHashes, now);
   transaction.set(getBans().doc(userId), {
     userId,
     sanction,
-    addressHash,
+    addressHashes,
     sortKey: createSortKey(now, userId),
   });
 }
@@ -74,16 +76,17 @@ export async function enforceBan(context: BackendContext, userId: string): Promi
 }
 
 export async function liftBan(context: BackendContext, moderatorId: string, userId: string) {
-  await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const ban = await readDocument(getBans().doc(userId), transaction);
     const user = await findUser(userId, transaction);
     if (!ban || !user || userId === moderatorId) throw new ApiError('not_found');
     writeAccountStatus(transaction, user, { status: 'active', sanction: null });
     transaction.delete(getBans().doc(userId));
-    if (ban.addressHash) transaction.delete(getBannedAddresses().doc(ban.addressHash));
+    for (const addressHash of ban.addressHashes)
+      transaction.delete(getBannedAddresses().doc(addressHash));
     addAuditEntry(transaction, { action: 'liftBan', moderatorId, subjectId: userId }, context.now);
+    recordEvent('caseUpdated', { userId, kind: 'banLifted', causeId: userId });
   });
-  await context.emitEvent('caseUpdated', { userId, kind: 'banLifted', causeId: userId });
 }
 
 export async function listBans(cursor: string | null): Promise<Page<BanSummary>> {

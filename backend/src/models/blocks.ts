@@ -5,6 +5,7 @@ import type { Profile } from '@carrel/common/entities/profile';
 import { canSee } from '@carrel/common/rules/visibility';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { applyClosure } from './connectionClosure';
 import { findConnectionBetween, writeConnection } from './connections';
 import { getCollection, readDocument, readQuery, runTransaction } from './database';
@@ -59,7 +60,7 @@ export async function blockUser(context: BackendContext, blocker: Profile, block
   const target = await findProfile(blockedId);
   const isVisible =
     target !== undefined && canSee(blocker, target, { isBlocked: false, now: context.now });
-  const connection = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const before = await findConnectionBetween(blockerId, blockedId, transaction);
     transaction.set(getBlockReference(blockerId, blockedId), {
       blockerId,
@@ -68,17 +69,17 @@ export async function blockUser(context: BackendContext, blocker: Profile, block
       isPersonaKnown: isVisible || before !== undefined,
       createdAt: context.now,
     });
-    if (!before) return null;
-    // Keeping `closedBy` stops a declined person from regaining access by blocking and unblocking.
-    const after = applyClosure(before, {
-      state: 'blocked',
-      closedBy: before.closedBy ?? blockerId,
-    });
-    writeConnection(transaction, before, after);
-    return after;
+    if (before) {
+      // Keeping `closedBy` stops a declined person from regaining access by blocking and unblocking.
+      const after = applyClosure(before, {
+        state: 'blocked',
+        closedBy: before.closedBy ?? blockerId,
+      });
+      writeConnection(transaction, before, after);
+      recordEvent('connectionClosed', { connection: after });
+    }
+    recordEvent('userBlocked', { blockerId, blockedId });
   });
-  if (connection) await context.emitEvent('connectionClosed', { connection });
-  await context.emitEvent('userBlocked', { blockerId, blockedId });
 }
 
 export async function unblockUser(blockerId: string, blockedId: string): Promise<void> {

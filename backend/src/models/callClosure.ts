@@ -8,9 +8,10 @@ import {
 } from '@carrel/common/entities/call';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { findCall, getCalls, getOwnCall, queryOpenCalls } from './calls';
 import { findConnection } from './connections';
-import { readQuery, runTransaction } from './database';
+import { readQuery } from './database';
 import { addSystemMessage } from './messages';
 
 const MESSAGE_CODES = {
@@ -69,18 +70,16 @@ async function closeCall(
   callId: string,
   getOutcome: (call: Call) => CallOutcome | null,
 ): Promise<void> {
-  const call = await runTransaction(async (transaction) => {
+  const call = await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const before = await findCall(callId, transaction);
     const outcome = before && isCallOpen(before) && getOutcome(before);
     if (!outcome) return null;
     writeOutcome(transaction, before, outcome);
+    if (outcome.state === 'ended')
+      recordEvent('callCompleted', { callId, memberIds: before.memberIds });
     return { ...before, ...outcome };
   });
-  if (call?.state === 'ended') {
-    await context.emitEvent('callCompleted', { callId, memberIds: call.memberIds });
-  } else if (call?.state === 'missed') {
-    await emitMissedCall(context, call);
-  }
+  if (call?.state === 'missed') await emitMissedCall(context, call);
 }
 
 export async function endCall(context: BackendContext, userId: string, callId: string) {

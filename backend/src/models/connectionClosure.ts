@@ -6,6 +6,7 @@ import {
 } from '@carrel/common/entities/connection';
 import { isAdult } from '@carrel/common/rules/age';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import {
   findConnection,
   getConnections,
@@ -13,10 +14,10 @@ import {
   queryConnectionsOf,
   writeConnection,
 } from './connections';
-import { readQuery, runTransaction } from './database';
+import { readQuery, readQueryInBatches } from './database';
 import { findProfile } from './profiles';
 
-const EXPIRY_BATCH_SIZE = 200;
+const BATCH_SIZE = 200;
 
 type Closure = Pick<Connection, 'state'> &
   Partial<Pick<Connection, 'closedBy' | 'personas' | 'requestNote'>>;
@@ -31,15 +32,14 @@ export async function closeConnection(
   connectionId: string,
   getClosure: (connection: Connection) => Closure | null,
 ): Promise<void> {
-  const connection = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const before = await findConnection(connectionId, transaction);
     const closure = before && getClosure(before);
-    if (!closure) return null;
+    if (!closure) return;
     const after = applyClosure(before, closure);
     writeConnection(transaction, before, after);
-    return after;
+    recordEvent('connectionClosed', { connection: after });
   });
-  if (connection) await context.emitEvent('connectionClosed', { connection });
 }
 
 export async function dismissRequest(
@@ -73,13 +73,15 @@ export async function closeConnectionsWithMinors(
   userId: string,
   states: Connection['state'][],
 ) {
-  const connections = await readQuery(queryConnectionsOf(userId).where('state', 'in', states));
-  for (const connection of connections) {
-    const partner = await findProfile(getPartnerId(connection, userId));
-    if (partner && isAdult(partner, context.now)) continue;
-    await closeConnection(context, connection.id, ({ state }) =>
-      states.includes(state) ? { state: 'ended' } : null,
-    );
+  const query = queryConnectionsOf(userId).where('state', 'in', states);
+  for await (const connections of readQueryInBatches(query, BATCH_SIZE)) {
+    for (const connection of connections) {
+      const partner = await findProfile(getPartnerId(connection, userId));
+      if (partner && isAdult(partner, context.now)) continue;
+      await closeConnection(context, connection.id, ({ state }) =>
+        states.includes(state) ? { state: 'ended' } : null,
+      );
+    }
   }
 }
 
@@ -88,7 +90,7 @@ export async function closeExpiredRequests(context: BackendContext): Promise<voi
     getConnections()
       .where('state', '==', 'pending')
       .where('requestExpiresAt', '<=', context.now)
-      .limit(EXPIRY_BATCH_SIZE),
+      .limit(BATCH_SIZE),
   );
   for (const { id } of requests) {
     await closeConnection(context, id, ({ state, requestExpiresAt }) =>

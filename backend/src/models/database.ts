@@ -48,6 +48,20 @@ export async function readQuery<Entity>(
   return snapshot.docs.map((document) => document.data());
 }
 
+/** Yields the results of an unordered `query`, holding at most `batchSize` in memory. */
+export async function* readQueryInBatches<Entity>(
+  query: Query<Entity>,
+  batchSize: number,
+): AsyncGenerator<Entity[]> {
+  let batchQuery = query.limit(batchSize);
+  for (;;) {
+    const { docs } = await batchQuery.get();
+    yield docs.map((document) => document.data());
+    if (docs.length < batchSize) return;
+    batchQuery = batchQuery.startAfter(docs.at(-1));
+  }
+}
+
 export function runTransaction<Result>(run: (transaction: Transaction) => Promise<Result>) {
   return getFirestore().runTransaction(run);
 }

@@ -1,7 +1,12 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { BackendContext } from '../context';
 import { suspendAccount } from './suspension';
-import { findUser } from './users';
+import { findUser, ignoreMissingAuthUser } from './users';
+
+export async function disableSignIn(userId: string): Promise<void> {
+  await getAuth().updateUser(userId, { disabled: true }).catch(ignoreMissingAuthUser);
+  await getAuth().revokeRefreshTokens(userId).catch(ignoreMissingAuthUser);
+}
 
 export async function requestDeletion(context: BackendContext, userId: string): Promise<void> {
   const user = await findUser(userId);
@@ -9,8 +14,7 @@ export async function requestDeletion(context: BackendContext, userId: string): 
   if (!user) return getAuth().deleteUser(userId);
   const deletionRequestedAt = user.deletionRequestedAt ?? context.now;
   await suspendAccount(context, userId, { status: 'deleting', deletionRequestedAt });
-  await getAuth().updateUser(userId, { disabled: true });
-  await getAuth().revokeRefreshTokens(userId);
+  await disableSignIn(userId);
 }
 
 /** A client can delete its own Auth record directly; its data must still be hidden and purged. */

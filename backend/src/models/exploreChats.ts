@@ -4,13 +4,13 @@ import { MAX_TURN_COUNT } from '@carrel/common/entities/coachSession';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import {
   buildSessionFields,
   findOwnSession,
   getCoachSessions,
   toCoachProfile,
 } from './coachSessions';
-import { runTransaction } from './database';
 import { consumeModelAllowance } from './modelAllowance';
 
 /** Returns undefined for a new chat, and throws unless the chat can take another turn. */
@@ -35,7 +35,7 @@ export async function askCoach(
   const person = toCoachProfile(profile, context.now);
   const answer = await context.model.streamAdvice(person, { previousTurns, question }, onDelta);
 
-  const isFirstTurn = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const latest = await findOpenChat(userId, sessionId, transaction);
     const isDeleted = !latest && previousTurns.length > 0;
     if (isDeleted) throw new ApiError('not_found');
@@ -44,8 +44,7 @@ export async function askCoach(
       kind: 'explore',
       output: { turns: [...(latest?.output.turns ?? []), { question, answer }] },
     });
-    return !latest;
+    if (!latest) recordEvent('coachSessionCompleted', { sessionId, userId });
   });
-  if (isFirstTurn) await context.emitEvent('coachSessionCompleted', { sessionId, userId });
   return answer;
 }

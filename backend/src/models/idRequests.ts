@@ -1,10 +1,12 @@
 import { ApiError } from '@carrel/common/api/endpoint';
 import type { Rejection } from '@carrel/common/api/verification';
+import { addMilliseconds, DAY_MS } from '@carrel/common/duration';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { encodePhoto } from '../utils/encodePhoto';
-import { getCollection, readDocument, runTransaction } from './database';
+import { getCollection, readDocument, readQuery, runTransaction } from './database';
 import { getIdentity } from './identities';
 import { createSortKey } from './paging';
 import { findProfile, getProfiles } from './profiles';
@@ -12,6 +14,8 @@ import { findProfile, getProfiles } from './profiles';
 const ID_PHOTO_EDGE_PIXELS = 1280;
 // A Firestore document holds at most 1 MiB.
 const MAX_PHOTO_URL_LENGTH = 1_000_000;
+const REVIEW_PERIOD_MS = 30 * DAY_MS;
+const EXPIRY_BATCH_SIZE = 200;
 
 /** `idRequests/{userId}`: the person's latest request for an ID review, until it is approved. */
 interface IdRequest {
@@ -19,6 +23,8 @@ interface IdRequest {
   state: 'pending' | 'rejected';
   rejection: Rejection | null;
   createdAt: Date;
+  /** When the photo is deleted if nobody has reviewed it; null after a rejection. */
+  reviewDeadline: Date | null;
   sortKey: string;
 }
 
@@ -27,8 +33,12 @@ export const getIdRequests = () => getCollection<IdRequest>('idRequests');
 /** `idPhotos/{userId}` exists only while the request is pending. The queue never reads it. */
 export const getIdPhotos = () => getCollection<{ photoUrl: string }>('idPhotos');
 
-export function findIdRequest(userId: string) {
-  return readDocument(getIdRequests().doc(userId));
+export function findIdRequest(userId: string, transaction?: Transaction) {
+  return readDocument(getIdRequests().doc(userId), transaction);
+}
+
+export function isReviewOverdue({ reviewDeadline }: IdRequest, now: Date): boolean {
+  return reviewDeadline !== null && reviewDeadline <= now;
 }
 
 /** A verified person stays verified, whatever becomes of a later request. */
@@ -54,18 +64,40 @@ export async function submitIdPhoto({ now }: BackendContext, userId: string, pho
       state: 'pending',
       rejection: null,
       createdAt: now,
+      reviewDeadline: addMilliseconds(now, REVIEW_PERIOD_MS),
       sortKey: createSortKey(now, userId),
     });
     setUnverifiedState(transaction, profile, 'pending');
   });
 }
 
-export async function discardIdRequest(userId: string): Promise<void> {
+async function deleteIdRequest(transaction: Transaction, userId: string): Promise<void> {
+  const profile = await findProfile(userId, transaction);
+  transaction.delete(getIdPhotos().doc(userId));
+  transaction.delete(getIdRequests().doc(userId));
+  if (profile) setUnverifiedState(transaction, profile, 'none');
+}
+
+export async function discardIdRequest(
+  userId: string,
+  shouldDiscard: (request: IdRequest) => boolean = () => true,
+): Promise<void> {
   await runTransaction(async (transaction) => {
-    if (!(await readDocument(getIdRequests().doc(userId), transaction))) return;
-    const profile = await findProfile(userId, transaction);
-    transaction.delete(getIdPhotos().doc(userId));
-    transaction.delete(getIdRequests().doc(userId));
-    if (profile) setUnverifiedState(transaction, profile, 'none');
+    const request = await findIdRequest(userId, transaction);
+    if (request && shouldDiscard(request)) await deleteIdRequest(transaction, userId);
   });
+}
+
+export async function discardOverdueIdRequests(context: BackendContext): Promise<void> {
+  const overdueRequests = await readQuery(
+    getIdRequests().where('reviewDeadline', '<=', context.now).limit(EXPIRY_BATCH_SIZE),
+  );
+  for (const { userId } of overdueRequests) {
+    await runTransactionWithEvents(context, async (transaction, recordEvent) => {
+      const request = await findIdRequest(userId, transaction);
+      if (!request || !isReviewOverdue(request, context.now)) return;
+      await deleteIdRequest(transaction, userId);
+      recordEvent('caseUpdated', { userId, kind: 'verificationExpired', causeId: userId });
+    });
+  }
 }

@@ -3,13 +3,20 @@ import type { IdDecision, IdReview } from '@carrel/common/api/moderation';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { areSecretsEqual, createKeyedHash } from '../utils/keyedHash';
 import { addAuditEntry, getDecisionHistory } from './auditLog';
 import { enforceBan, recordBan } from './bans';
 import { loadPersonaLookup, toParty } from './caseParties';
 import { readDocument, runTransaction } from './database';
 import { getIdentity } from './identities';
-import { getIdPhotos, getIdRequests, setUnverifiedState } from './idRequests';
+import {
+  findIdRequest,
+  getIdPhotos,
+  getIdRequests,
+  isReviewOverdue,
+  setUnverifiedState,
+} from './idRequests';
 import { readPage } from './paging';
 import { findProfile, getProfiles } from './profiles';
 import { findUser } from './users';
@@ -44,7 +51,8 @@ async function readReview(
   transaction: Transaction,
   { moderatorId, userId }: ReviewAccess,
 ) {
-  const [photo, user, profile, { realName }] = await Promise.all([
+  const [request, photo, user, profile, { realName }] = await Promise.all([
+    findIdRequest(userId, transaction),
     readDocument(getIdPhotos().doc(userId), transaction),
     findUser(userId, transaction),
     findProfile(userId, transaction),
@@ -52,6 +60,7 @@ async function readReview(
   ]);
   if (!photo || !user || profile?.status !== 'active' || userId === moderatorId)
     throw new ApiError('not_found');
+  if (!request || isReviewOverdue(request, now)) throw new ApiError('not_found');
   const { photoUrl } = photo;
   const details = {
     ...toParty(profile, now),
@@ -95,6 +104,7 @@ async function recordDecision(
     case 'reject':
       transaction.update(getIdRequests().doc(userId), {
         state: 'rejected',
+        reviewDeadline: null,
         rejection: { reason: decision.reason, note: decision.note },
       });
       setUnverifiedState(transaction, profile, 'rejected');
@@ -109,13 +119,14 @@ async function recordDecision(
 
 export async function decideIdReview(context: BackendContext, ruling: ReviewRuling): Promise<void> {
   const { userId, reviewToken, decision } = ruling;
-  await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const { profile, review } = await readReview(context, transaction, ruling);
     if (!areSecretsEqual(reviewToken, review.reviewToken)) throw new ApiError('review_outdated');
     await recordDecision(context, transaction, profile, ruling);
     transaction.delete(getIdPhotos().doc(userId));
+    if (decision.action === 'ban') return;
+    const kind = decision.action === 'approve' ? 'verificationApproved' : 'verificationRejected';
+    recordEvent('caseUpdated', { userId, kind, causeId: userId });
   });
-  if (decision.action === 'ban') return enforceBan(context, userId);
-  const kind = decision.action === 'approve' ? 'verificationApproved' : 'verificationRejected';
-  await context.emitEvent('caseUpdated', { userId, kind, causeId: userId });
+  if (decision.action === 'ban') await enforceBan(context, userId);
 }

@@ -2,8 +2,9 @@ import { EMPTY_IDENTITY, type Identity } from '@carrel/common/entities/identity'
 import { hasIdCheck } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { encodePhoto } from '../utils/encodePhoto';
-import { getCollection, readDocument, runTransaction } from './database';
+import { getCollection, readDocument } from './database';
 import { findProfile, getProfiles, UNVERIFIED } from './profiles';
 
 const PHOTO_EDGE_PIXELS = 400;
@@ -15,16 +16,15 @@ export async function getIdentity(userId: string, transaction?: Transaction): Pr
 }
 
 export async function setRealName(context: BackendContext, userId: string, realName: string) {
-  const isVerificationReset = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const identity = await getIdentity(userId, transaction);
     const profile = await findProfile(userId, transaction);
-    if (identity.realName === realName) return false;
+    if (identity.realName === realName) return;
     transaction.update(getIdentities().doc(userId), { realName });
-    const dependsOnName = profile !== undefined && hasIdCheck(profile);
-    if (dependsOnName) transaction.update(getProfiles().doc(userId), UNVERIFIED);
-    return dependsOnName;
+    if (!profile || !hasIdCheck(profile)) return;
+    transaction.update(getProfiles().doc(userId), UNVERIFIED);
+    recordEvent('verificationReset', { userId, resetAt: context.now });
   });
-  if (isVerificationReset) await context.emitEvent('verificationReset', { userId });
 }
 
 export async function setPhoto(userId: string, photoBase64: string | null): Promise<void> {

@@ -9,13 +9,13 @@ import type { Profile } from '@carrel/common/entities/profile';
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import {
   buildSessionFields,
   findOwnSession,
   getCoachSessions,
   toCoachProfile,
 } from './coachSessions';
-import { runTransaction } from './database';
 import { consumeModelAllowance } from './modelAllowance';
 
 async function getOwnInterview(userId: string, sessionId: string, transaction?: Transaction) {
@@ -75,16 +75,14 @@ export async function answerInterviewQuestion(
   ]);
 
   const turns = [...output.turns, { ...turn, ...assessment }];
-  const isStored = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const latest = await getOwnInterview(userId, sessionId, transaction);
-    if (latest.output.turns.length !== questionIndex) return false;
+    if (latest.output.turns.length !== questionIndex) return;
     transaction.set(getCoachSessions().doc(sessionId), {
       ...latest,
       output: { ...output, turns, summary },
       score: isLastQuestion ? getInterviewScore(turns) : null,
     });
-    return true;
+    if (isLastQuestion) recordEvent('coachSessionCompleted', { sessionId, userId });
   });
-  if (isStored && isLastQuestion)
-    await context.emitEvent('coachSessionCompleted', { sessionId, userId });
 }

@@ -4,8 +4,9 @@ import type { Profile } from '@carrel/common/entities/profile';
 import { isCheckInOpen, MAX_WRONG_GUESS_COUNT } from '@carrel/common/rules/meetups';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { areSecretsEqual } from '../utils/keyedHash';
-import { readDocument, runTransaction } from './database';
+import { readDocument } from './database';
 import { getCodeReference } from './meetupCodes';
 import { getEligiblePair } from './meetupEligibility';
 import { addMeetupMessage, getMeetups, getOwnMeetup } from './meetups';
@@ -48,17 +49,17 @@ function recordCheckIn(transaction: Transaction, before: Meetup, userId: string)
 export async function checkInMember(context: BackendContext, member: Profile, guess: Guess) {
   const { now } = context;
   const { userId } = member;
-  const result = await runTransaction(async (transaction) => {
+  const isCorrect = await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const meetup = await getOwnMeetup(userId, guess.meetupId, transaction);
-    if (meetup[getCheckInFlagName(meetup, userId)]) return 'unchanged';
+    if (meetup[getCheckInFlagName(meetup, userId)]) return true;
     if (!isCheckInOpen(meetup.startsAt, now)) throw new ApiError('check_in_closed');
     if (meetup.state !== 'accepted') throw new ApiError('request_closed');
     const { partner } = await getEligiblePair(member, meetup.connectionId, [now], transaction);
-    const isCorrect = await verifyGuess(transaction, userId, partner.userId, guess);
-    return isCorrect ? recordCheckIn(transaction, meetup, userId) : 'wrongCode';
+    if (!(await verifyGuess(transaction, userId, partner.userId, guess))) return false;
+    const { state, memberIds } = recordCheckIn(transaction, meetup, userId);
+    if (state === 'checkedIn') recordEvent('meetupCheckedIn', { meetupId: meetup.id, memberIds });
+    return true;
   });
   // Throwing inside the transaction would roll back `wrongGuessCount`.
-  if (result === 'wrongCode') throw new ApiError('check_in_wrong_code');
-  if (result === 'unchanged' || result.state !== 'checkedIn') return;
-  await context.emitEvent('meetupCheckedIn', { meetupId: result.id, memberIds: result.memberIds });
+  if (!isCorrect) throw new ApiError('check_in_wrong_code');
 }

@@ -4,6 +4,7 @@ import type { Profile } from '@carrel/common/entities/profile';
 import { isSchoolAge } from '@carrel/common/rules/age';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { getCollection, readDocument, readDocuments } from './database';
 import { findUniversity } from './universities';
 
@@ -44,8 +45,11 @@ export async function setUniversity(
 ) {
   if (universityId === profile.universityId) return;
   const affiliation = await resolveAffiliation(profile, universityId, context.now);
-  await updateProfile(profile.userId, { ...affiliation, ...UNVERIFIED });
-  await context.emitEvent('verificationReset', { userId: profile.userId });
+  const { userId } = profile;
+  await runTransactionWithEvents(context, (transaction, recordEvent) => {
+    transaction.update(getProfiles().doc(userId), { ...affiliation, ...UNVERIFIED });
+    recordEvent('verificationReset', { userId, resetAt: context.now });
+  });
 }
 
 export async function setMentoringSettings(profile: Profile, settings: MentoringSettings) {

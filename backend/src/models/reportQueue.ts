@@ -4,10 +4,11 @@ import type { Persona } from '@carrel/common/entities/connection';
 import type { ReportSummary } from '@carrel/common/entities/moderation';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { addAuditEntry, getDecisionHistory } from './auditLog';
-import { banAddress, enforceBan, recordBan } from './bans';
+import { banAddresses, enforceBan, recordBan } from './bans';
 import { loadPersonaLookup } from './caseParties';
-import { readDocument, runTransaction } from './database';
+import { readDocument } from './database';
 import { readPage } from './paging';
 import { getReports, queryReportsAbout, type Report } from './reports';
 import { findUser, getUsers } from './users';
@@ -88,6 +89,7 @@ async function recordDecision(
   const { now } = context;
   const { action, reason, note } = { reason: report.reason, note: '', ...decision };
   const target = await findUser(report.targetUserId, transaction);
+  const reporter = await findUser(report.reporterId, transaction);
   // A warning must not replace the explanation of a ban.
   const isWarned = action === 'warn' && target?.status === 'active';
   if (isWarned) {
@@ -97,7 +99,7 @@ async function recordDecision(
   }
   if (action === 'ban') {
     if (target) await recordBan(context, transaction, target.id, { reason, note });
-    else banAddress(transaction, report.targetAddressHash, now);
+    else banAddresses(transaction, report.targetAddressHashes, now);
   }
   transaction.update(getReports().doc(report.id), {
     state: action === 'dismiss' ? 'dismissed' : 'actioned',
@@ -110,26 +112,21 @@ async function recordDecision(
 
   const outcome = action === 'dismiss' ? 'reportDismissed' : 'reportActioned';
   return [
-    { userId: report.reporterId, kind: outcome } as const,
+    // A notice for a purged reporter would have no account to be purged with.
+    ...(reporter ? [{ userId: reporter.id, kind: outcome } as const] : []),
     ...(isWarned ? [{ userId: target.id, kind: 'warned' } as const] : []),
   ];
 }
 
 /** Repeating a decision only completes a ban that was interrupted. */
 export async function decideReport(context: BackendContext, ruling: ReportRuling): Promise<void> {
-  const { report, notices } = await runTransaction(async (transaction) => {
+  const report = await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const current = await getAccessibleReport(ruling, context.now, transaction);
-    if (current.action === ruling.decision.action) return { report: current, notices: [] };
+    if (current.action === ruling.decision.action) return current;
     if (current.state !== 'open') throw new ApiError('not_found');
-    return {
-      report: current,
-      notices: await recordDecision(context, transaction, current, ruling),
-    };
+    for (const notice of await recordDecision(context, transaction, current, ruling))
+      recordEvent('caseUpdated', { ...notice, causeId: current.id });
+    return current;
   });
-  for (const notice of notices) {
-    // A notice for a purged reporter would have no account to be purged with.
-    if (await findUser(notice.userId))
-      await context.emitEvent('caseUpdated', { ...notice, causeId: report.id });
-  }
   if (ruling.decision.action === 'ban') await enforceBan(context, report.targetUserId);
 }

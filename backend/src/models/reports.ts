@@ -34,7 +34,7 @@ export interface Report {
   /** Set when a party is purged while the report is open. */
   expiresAt: Date | null;
   /** Set when the target is purged while the report is open, so that a ban remains possible. */
-  targetAddressHash: string | null;
+  targetAddressHashes: string[];
 }
 
 export const getReports = () => getCollection<Report>('reports');
@@ -77,7 +77,7 @@ export async function createReport(context: BackendContext, reporter: Profile, i
     createdAt: now,
     sortKey: `${getPriority({ reason, ...parties })}_${createSortKey(now, reference.id)}`,
     expiresAt: null,
-    targetAddressHash: null,
+    targetAddressHashes: [],
   });
 }
 

@@ -3,6 +3,7 @@ import { ApiError } from '@carrel/common/api/endpoint';
 import type { Profile } from '@carrel/common/entities/profile';
 import { randomUUID } from 'node:crypto';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { redactResume } from '../resume/redactResume';
 import { buildSessionFields, getCoachSessions, toCoachProfile } from './coachSessions';
 import { getIdentity } from './identities';
@@ -40,15 +41,15 @@ export async function reviewResume(
   const { score, ...review } = await context.model.reviewResume(person, { text, job });
 
   const sessionId = randomUUID();
-  await getCoachSessions()
-    .doc(sessionId)
-    .create({
+  await runTransactionWithEvents(context, (transaction, recordEvent) => {
+    transaction.create(getCoachSessions().doc(sessionId), {
       ...buildSessionFields(context, userId, sessionId),
       kind: 'resume',
       input: text,
       output: { ...review, job },
       score,
     });
-  await context.emitEvent('coachSessionCompleted', { sessionId, userId });
+    recordEvent('coachSessionCompleted', { sessionId, userId });
+  });
   return sessionId;
 }

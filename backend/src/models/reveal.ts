@@ -3,6 +3,7 @@ import { getPartnerId, getRevealFlagName } from '@carrel/common/entities/connect
 import type { Identity } from '@carrel/common/entities/identity';
 import { REVEAL_MESSAGE_COUNT } from '@carrel/common/limits';
 import type { BackendContext } from '../context';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { getActiveConnection, getConnections, getOwnConnection } from './connections';
 import { runTransaction } from './database';
 import { getIdentity } from './identities';
@@ -25,10 +26,10 @@ export async function requestReveal(context: BackendContext, userId: string, con
   if (!identity.realName) throw new ApiError('real_name_required');
 
   // The only writer of `revealedAt`.
-  const connection = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const before = await getActiveConnection(userId, connectionId, transaction);
     const ownFlagName = getRevealFlagName(before, userId);
-    if (before.revealedAt || before[ownFlagName]) return null;
+    if (before.revealedAt || before[ownFlagName]) return;
     const hasPartnerAgreed = before[getRevealFlagName(before, getPartnerId(before, userId))];
     const changes = { [ownFlagName]: true, revealedAt: hasPartnerAgreed ? context.now : null };
     transaction.update(getConnections().doc(connectionId), changes);
@@ -40,12 +41,10 @@ export async function requestReveal(context: BackendContext, userId: string, con
         causeId: connectionId,
       });
     }
-    return { ...before, ...changes };
-  });
-  if (!connection) return;
-  await context.emitEvent(connection.revealedAt ? 'revealed' : 'revealRequested', {
-    connection,
-    actorId: userId,
+    recordEvent(hasPartnerAgreed ? 'revealed' : 'revealRequested', {
+      connection: { ...before, ...changes },
+      actorId: userId,
+    });
   });
 }
 

@@ -2,9 +2,11 @@ import type { User } from '@carrel/common/entities/user';
 import type { BackendContext } from '../context';
 import { closeConnection } from './connectionClosure';
 import { queryConnectionsOf } from './connections';
-import { readQuery, runTransaction } from './database';
+import { readQueryInBatches, runTransaction } from './database';
 import { getProfiles } from './profiles';
 import { findUser, getUsers } from './users';
+
+const CLOSURE_BATCH_SIZE = 20;
 
 type Suspension = { status: 'banned' | 'deleting' } & Partial<
   Pick<User, 'sanction' | 'deletionRequestedAt'>
@@ -34,14 +36,18 @@ export async function closeSuspendedAccount(
   status: Suspension['status'],
 ) {
   const removedPersona = status === 'deleting' ? { [userId]: null } : {};
-  const connections = await readQuery(queryConnectionsOf(userId));
-  await Promise.all(
-    connections.map(({ id }) =>
-      closeConnection(context, id, ({ state, personas }) => ({
-        state: state === 'pending' || state === 'active' ? 'ended' : state,
-        personas: { ...personas, ...removedPersona },
-      })),
-    ),
-  );
+  for await (const connections of readQueryInBatches(
+    queryConnectionsOf(userId),
+    CLOSURE_BATCH_SIZE,
+  )) {
+    await Promise.all(
+      connections.map(({ id }) =>
+        closeConnection(context, id, ({ state, personas }) => ({
+          state: state === 'pending' || state === 'active' ? 'ended' : state,
+          personas: { ...personas, ...removedPersona },
+        })),
+      ),
+    );
+  }
   await context.emitEvent('accountSuspended', { userId });
 }

@@ -9,7 +9,12 @@ export interface AuthUser {
   email: string | null;
 }
 
-export const getUsers = () => getCollection<User>('users');
+export interface StoredUser extends User {
+  /** Of the address at sign-up, because a client can change or delete its own Auth record. */
+  addressHash: string;
+}
+
+export const getUsers = () => getCollection<StoredUser>('users');
 
 export function findUser(userId: string, transaction?: Transaction) {
   return readDocument(getUsers().doc(userId), transaction);

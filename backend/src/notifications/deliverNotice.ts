@@ -54,13 +54,9 @@ async function pushNotice(
   await pushChannel.send(userId, 'Carrel', translate(`notices.${kind}`, { name: pseudonym }));
 }
 
-/** Never rejects: a failed notice must not fail the action that caused it. */
+/** Rejects if the inbox item cannot be stored. A push failure is only logged. */
 export async function deliverNotice(context: BackendContext, draft: NoticeDraft): Promise<void> {
   // A ringing call is over before anyone opens the inbox, so it is only pushed.
-  const deliveries = draft.kind === 'callIncoming' ? [pushNotice] : [storeNotice, pushNotice];
-  await Promise.all(
-    deliveries.map((deliver) =>
-      deliver(context, draft).catch((error: unknown) => logError(deliver.name, error)),
-    ),
-  );
+  if (draft.kind !== 'callIncoming') await storeNotice(context, draft);
+  await pushNotice(context, draft).catch((error: unknown) => logError('pushNotice', error));
 }

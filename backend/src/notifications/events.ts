@@ -3,17 +3,22 @@ import type { Message } from '@carrel/common/entities/message';
 import type { NoticeKind } from '@carrel/common/entities/notice';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { BackendContext } from '../context';
+import type { Mail } from './mailer';
 
 interface MemberAction {
   connection: Connection;
   actorId: string;
 }
 
-/** Payloads by event name. Models emit an event after their write has committed. */
-interface DomainEvents {
+/**
+ * Payloads by event name. An event whose effects must not be lost is recorded in its transaction
+ * (`runTransactionWithEvents`) and can repeat. The others are emitted after their commit.
+ */
+export interface DomainEvents {
   /** From a trigger: it can repeat and arrive out of order. */
   profileWritten: { userId: string; before: Profile | undefined; after: Profile | undefined };
-  verificationReset: { userId: string };
+  verificationReset: { userId: string; resetAt: Date };
+  adulthoodConfirmed: { userId: string };
   /** A ban or a deletion request. Each connection has already emitted `connectionClosed`. */
   accountSuspended: { userId: string };
   userBlocked: { blockerId: string; blockedId: string };
@@ -34,6 +39,7 @@ interface DomainEvents {
   partnerActed: MemberAction & { kind: NoticeKind };
   /** A moderation or application result for `userId`. `causeId` identifies the case. */
   caseUpdated: { userId: string; kind: NoticeKind; causeId: string; openingId?: string };
+  digestBuilt: { mail: Mail };
 }
 
 export type EventReceivers = {

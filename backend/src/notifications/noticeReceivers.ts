@@ -1,8 +1,14 @@
-import { getPartnerId, type Connection } from '@carrel/common/entities/connection';
+import {
+  getPartnerId,
+  isConnectionOpen,
+  type Connection,
+} from '@carrel/common/entities/connection';
 import type { NoticeKind } from '@carrel/common/entities/notice';
 import type { BackendContext } from '../context';
+import { findConnection } from '../models/connections';
 import { deleteQueryResults } from '../models/database';
 import { getNotices } from '../models/notices';
+import { logError } from '../utils/logError';
 import { deliverNotice, getNoticeId } from './deliverNotice';
 import type { EventReceivers } from './events';
 
@@ -13,15 +19,29 @@ interface PartnerNotice {
   createdAt?: Date;
 }
 
-async function notifyPartner(context: BackendContext, { connection, ...notice }: PartnerNotice) {
-  if (connection.state !== 'pending' && connection.state !== 'active') return;
-  await deliverNotice(context, {
+async function deliverPartnerNotice(
+  context: BackendContext,
+  { connection, ...notice }: PartnerNotice,
+) {
+  if (!isConnectionOpen(connection)) return;
+  const draft = {
     ...notice,
     userId: getPartnerId(connection, notice.actorId),
     causeId: connection.id,
     connectionId: connection.id,
     pseudonym: connection.personas[notice.actorId]?.pseudonym,
-  });
+  };
+  await deliverNotice(context, draft);
+  // A simultaneous closure can delete the pair's notices before this one is stored.
+  if (!isConnectionOpen(await findConnection(connection.id)))
+    await getNotices().doc(getNoticeId(draft)).delete();
+}
+
+/** Never rejects and is not retried, because the chat or the request list shows the same news. */
+function notifyPartner(context: BackendContext, notice: PartnerNotice): Promise<void> {
+  return deliverPartnerNotice(context, notice).catch((error: unknown) =>
+    logError('notifyPartner', error),
+  );
 }
 
 export const noticeReceivers: EventReceivers = {

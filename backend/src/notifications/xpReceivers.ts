@@ -11,16 +11,14 @@ function buildAwards(userIds: string[], reason: XpReason, causeId: string): Awar
   return userIds.map((userId) => ({ userId, reason, causeId }));
 }
 
-/** Never rejects, because the action has already committed. Awards directly if the queue is down. */
+/** Awards directly if the queue is down. If that fails too, the event is redelivered. */
 async function enqueueAwards(context: BackendContext, awards: Award[]): Promise<void> {
   await Promise.all(
     awards.map((award) =>
-      enqueueJob(context, awardXpJob, award)
-        .catch((error: unknown) => {
-          logError('enqueueAward', error);
-          return awardXp(context, award);
-        })
-        .catch((error: unknown) => logError('awardXp', error)),
+      enqueueJob(context, awardXpJob, award).catch((error: unknown) => {
+        logError('enqueueAward', error);
+        return awardXp(context, award);
+      }),
     ),
   );
 }

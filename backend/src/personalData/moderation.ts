@@ -2,7 +2,7 @@ import { addMilliseconds, DAY_MS } from '@carrel/common/duration';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { getAuditLog, isVisibleToSubject, queryAuditEntriesAbout } from '../models/auditLog';
-import { findAddressHash } from '../models/bans';
+import { listAddressHashes } from '../models/bans';
 import { deleteQueryResults, readQuery } from '../models/database';
 import { getReports, queryReportsAbout } from '../models/reports';
 import { findUser } from '../models/users';
@@ -16,12 +16,12 @@ function queryReportsBy(userId: string) {
 
 /** Deletes decided reports, and gives open ones a deadline by which a moderator can still act. */
 async function purgeReports(userId: string, context: BackendContext): Promise<void> {
-  const [user, addressHash, filedReports, receivedReports] = await Promise.all([
+  const [user, filedReports, receivedReports] = await Promise.all([
     findUser(userId),
-    findAddressHash(context, userId),
     readQuery(queryReportsBy(userId)),
     readQuery(queryReportsAbout(userId)),
   ]);
+  const addressHashes = user ? await listAddressHashes(context, user) : [];
   const requestedAt = user?.deletionRequestedAt ?? context.now;
   const deadline = addMilliseconds(requestedAt, OPEN_REPORT_RETENTION_MS);
   for (const report of [...filedReports, ...receivedReports]) {
@@ -30,10 +30,11 @@ async function purgeReports(userId: string, context: BackendContext): Promise<vo
       await reference.delete();
       continue;
     }
-    const isTarget = report.targetUserId === userId;
+    // A resumed purge may have deleted the Auth record, so the first run's hashes stand.
+    const needsHashes = report.targetUserId === userId && report.targetAddressHashes.length === 0;
     await reference.update({
       expiresAt: report.expiresAt && report.expiresAt < deadline ? report.expiresAt : deadline,
-      targetAddressHash: report.targetAddressHash ?? (isTarget ? addressHash : null),
+      ...(needsHashes && { targetAddressHashes: addressHashes }),
     });
   }
 }

@@ -32,16 +32,18 @@ export const accountRoutes = [
     await enforceRateLimit(context, `passwordReset:${input.email}`, RESET_LIMIT_PER_ADDRESS);
     await enqueueJob(context, sendPasswordResetJob, input);
   }),
-  defineRoute(checkEligibilityEndpoint, ({ context, caller, input }) =>
-    checkEligibility(context, caller, input),
-  ),
+  defineRoute(checkEligibilityEndpoint, async ({ context, caller, input }) => {
+    await checkEligibility(context, caller, input);
+  }),
   defineRoute(suggestPseudonymsEndpoint, () => ({
     pseudonyms: Array.from({ length: PSEUDONYM_SUGGESTION_COUNT }, generatePseudonym),
   })),
   defineRoute(createAccountEndpoint, ({ context, caller, input }) =>
     createAccount(context, caller, input),
   ),
-  defineRoute(confirmAdulthoodEndpoint, ({ context, caller }) => confirmAdulthood(context, caller)),
+  defineRoute(confirmAdulthoodEndpoint, ({ context, caller }) =>
+    confirmAdulthood(context, caller.userId),
+  ),
   defineRoute(addressStatusEndpoint, async ({ caller }) => ({
     isConfirmed: (await findAuthRecord(caller.userId))?.emailVerified ?? false,
   })),

@@ -1,7 +1,7 @@
 import type { BackendContext } from '../context';
 import {
+  buildApplicantNotice,
   getApplicationReference,
-  notifyApplicant,
   queryApplicationsTo,
 } from '../models/applications';
 import { createBatch, readQuery } from '../models/database';
@@ -22,7 +22,9 @@ export const closeApplicationsJob: Job<{ openingId: string }> = {
     );
     // Notices precede the commit: a retry then replaces a notice instead of omitting one.
     await Promise.all(
-      applications.map((key) => notifyApplicant(context, key, 'applicationClosed')),
+      applications.map((key) =>
+        context.emitEvent('caseUpdated', buildApplicantNotice(key, 'applicationClosed')),
+      ),
     );
     const isLastBatch = applications.length < APPLICATION_BATCH_SIZE;
     const batch = createBatch();

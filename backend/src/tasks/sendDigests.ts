@@ -1,17 +1,16 @@
 import { addMilliseconds, DAY_MS } from '@carrel/common/duration';
 import { isNoticeUnread, type Notice } from '@carrel/common/entities/notice';
 import type { BackendContext } from '../context';
-import { getCollection, readDocument, readQuery, runTransaction } from '../models/database';
+import { getCollection, readDocument, readQuery } from '../models/database';
 import { getNotices } from '../models/notices';
 import { getPreferences, getReadMarkersById } from '../models/preferences';
 import { findProfile } from '../models/profiles';
 import { findAuthRecord } from '../models/users';
 import type { Mail } from '../notifications/mailer';
+import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import { getTranslator } from '../notifications/translator';
 import { createUnsubscribeUrl } from '../notifications/unsubscribeLink';
 import { logError } from '../utils/logError';
-import { enqueueJob } from './jobs';
-import { sendMailJob } from './sendMail';
 
 const NOTICE_BATCH_SIZE = 1000;
 
@@ -60,18 +59,17 @@ async function sendDigest(context: BackendContext, userId: string): Promise<void
   const dueQuery = getNotices()
     .where('userId', '==', userId)
     .where('digestDueAt', '<=', context.now);
-  const mail = await runTransaction(async (transaction) => {
+  await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const state = await readDocument(stateReference, transaction);
     const notices = await readQuery(dueQuery, transaction);
     const postponedUntil = state && state.nextAllowedAt > context.now ? state.nextAllowedAt : null;
-    const digest = postponedUntil ? null : await buildDigest(context, userId, notices);
+    const mail = postponedUntil ? null : await buildDigest(context, userId, notices);
     for (const { id } of notices)
       transaction.update(getNotices().doc(id), { digestDueAt: postponedUntil });
-    if (digest)
-      transaction.set(stateReference, { nextAllowedAt: addMilliseconds(context.now, DAY_MS) });
-    return digest;
+    if (!mail) return;
+    transaction.set(stateReference, { nextAllowedAt: addMilliseconds(context.now, DAY_MS) });
+    recordEvent('digestBuilt', { mail });
   });
-  if (mail) await enqueueJob(context, sendMailJob, mail);
 }
 
 export async function sendDigests(context: BackendContext): Promise<void> {

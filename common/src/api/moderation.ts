@@ -156,7 +156,7 @@ export const setModeratorEndpoint = defineEndpoint({
   access: 'moderator',
   request: z.object({ userId: documentIdSchema, isModerator: z.boolean() }),
   reply: emptySchema,
-  errors: ['person_unavailable'],
+  errors: ['person_unavailable', 'too_many_moderators'],
   rateLimit: { maxCount: 60, windowSeconds: 3600 },
   isIdempotent: true,
 });

@@ -51,6 +51,10 @@ export function isRevealUnlocked(connection: Connection): boolean {
   return connection.state === 'active' && connection.messageCount >= REVEAL_MESSAGE_COUNT;
 }
 
+export function isConnectionOpen(connection: Connection | undefined): boolean {
+  return connection?.state === 'pending' || connection?.state === 'active';
+}
+
 export function isOpenRequest(connection: Connection, now: Date): boolean {
   return connection.state === 'pending' && connection.requestExpiresAt > now;
 }

@@ -13,6 +13,7 @@ export type NoticeKind =
   | 'banLifted'
   | 'verificationApproved'
   | 'verificationRejected'
+  | 'verificationExpired'
   | 'callIncoming'
   | 'callMissed'
   | 'areaRequested'

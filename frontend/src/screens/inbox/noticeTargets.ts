@@ -24,7 +24,11 @@ export function openNotice(
   { kind, connectionId, openingId }: Notice,
 ): void {
   if (kind === 'connectionRequested') navigation.navigate('Requests');
-  else if (kind === 'verificationApproved' || kind === 'verificationRejected')
+  else if (
+    kind === 'verificationApproved' ||
+    kind === 'verificationRejected' ||
+    kind === 'verificationExpired'
+  )
     navigation.navigate('Verification');
   else if (connectionId) navigation.navigate('Chat', { connectionId });
   else if (openingId) navigation.navigate('Opening', { openingId });
