@@ -1,3 +1,4 @@
+import { getApplicationId } from '@carrel/backend/models/applications';
 import { readQuery } from '@carrel/backend/models/database';
 import { queryConnectionsOf } from '@carrel/backend/models/connections';
 import { getNotices } from '@carrel/backend/models/notices';
@@ -25,9 +26,10 @@ import {
   createApplication,
   createOpening,
   getApplicationState,
-  listApplicantIds,
+  listApplicationIds,
   OPENING_DURATION_MS,
   readAllPages,
+  toApplicationReference,
   type ApplicationFixture,
 } from '../support/openings';
 
@@ -38,8 +40,11 @@ function withdrawApplication({ student, openingId }: ApplicationFixture) {
   return student.call(withdrawApplicationEndpoint, { openingId });
 }
 
-function declineApplicant({ professor, openingId, student }: ApplicationFixture) {
-  return professor.call(declineApplicationEndpoint, { openingId, studentId: student.userId });
+function declineApplicant(application: ApplicationFixture) {
+  return application.professor.call(
+    declineApplicationEndpoint,
+    toApplicationReference(application),
+  );
 }
 
 async function getFreeSeatCount({ professor, openingId }: ApplicationFixture) {
@@ -49,9 +54,12 @@ async function getFreeSeatCount({ professor, openingId }: ApplicationFixture) {
 describe('applying', () => {
   test('the professor receives the pseudonym, avatar, goals and answers only', async () => {
     const { professor, openingId, student } = await createApplication();
-    const { userId, pseudonym, avatar, goals } = await getProfile(student);
+    const { pseudonym, avatar, goals } = await getProfile(student);
+    const { applicationId } = toApplicationReference({ openingId, student });
     const { items } = await professor.call(listApplicantsEndpoint, { openingId });
-    expect(items).toEqual([{ userId, pseudonym, avatar, goals, answers: [ANSWER] }]);
+    expect(items).toEqual([
+      { applicationId, userId: null, pseudonym, avatar, goals, answers: [ANSWER] },
+    ]);
   });
 
   test('the professor is notified', async () => {
@@ -95,7 +103,10 @@ describe('applying', () => {
     const applicants = await readAllPages((cursor) =>
       professor.call(listApplicantsEndpoint, { openingId, cursor }),
     );
-    expect(applicants.map(({ userId }) => userId).toSorted()).toEqual(studentIds.toSorted());
+    const expectedIds = studentIds.map((studentId) => getApplicationId({ openingId, studentId }));
+    expect(applicants.map(({ applicationId }) => applicationId).toSorted()).toEqual(
+      expectedIds.toSorted(),
+    );
   });
 });
 
@@ -103,7 +114,7 @@ describe('withdrawing and declining', () => {
   test("a withdrawn application leaves the professor's list", async () => {
     const application = await createApplication();
     await withdrawApplication(application);
-    expect(await listApplicantIds(application)).toEqual([]);
+    expect(await listApplicationIds(application)).toEqual([]);
   });
 
   test('a withdrawn application cannot be accepted', async () => {

@@ -25,8 +25,9 @@ import {
   createApplication,
   createOpening,
   createProfessor,
-  listApplicantIds,
+  listApplicationIds,
   readAllPages,
+  toApplicationReference,
   type ApplicationFixture,
 } from '../support/openings';
 
@@ -111,7 +112,7 @@ describe.each([
   test('the applicant is not listed', async () => {
     const application = await createApplication();
     await ACTIONS[actionName](application);
-    expect(await listApplicantIds(application)).toEqual([]);
+    expect(await listApplicationIds(application)).toEqual([]);
   });
 
   test('accepting is refused', async () => {
@@ -150,7 +151,10 @@ test.each([listApplicantsEndpoint, acceptApplicationEndpoint, declineApplication
     const { openingId, student } = await createApplication();
     const otherProfessor = await createProfessor();
     await expect(
-      otherProfessor.call(endpoint, { openingId, studentId: student.userId }),
+      otherProfessor.call(endpoint, {
+        openingId,
+        ...toApplicationReference({ openingId, student }),
+      }),
     ).rejects.toMatchObject({ code: 'not_found' });
   },
 );
@@ -164,9 +168,9 @@ describe('minors', () => {
 
   test('a professor cannot accept a minor who did not apply', async () => {
     const student = await createMember({ birthYear: getBirthYear(15) });
-    await expect(acceptApplicant({ ...(await createOpening()), student })).rejects.toMatchObject(
-      REQUEST_CLOSED,
-    );
+    await expect(acceptApplicant({ ...(await createOpening()), student })).rejects.toMatchObject({
+      code: 'not_found',
+    });
   });
 });
 

@@ -1,3 +1,4 @@
+import { getApplicationId } from '@carrel/backend/models/applications';
 import type { Page } from '@carrel/common/api/endpoint';
 import {
   acceptApplicationEndpoint,
@@ -62,17 +63,24 @@ export async function createApplication(
   return { professor, openingId, student: await createApplicant(openingId, studentOptions) };
 }
 
-export function acceptApplicant({ professor, openingId, student }: ApplicationFixture) {
-  return professor.call(acceptApplicationEndpoint, { openingId, studentId: student.userId });
+export function toApplicationReference({
+  openingId,
+  student,
+}: Omit<ApplicationFixture, 'professor'>) {
+  return { applicationId: getApplicationId({ openingId, studentId: student.userId }) };
+}
+
+export function acceptApplicant(application: ApplicationFixture) {
+  return application.professor.call(acceptApplicationEndpoint, toApplicationReference(application));
 }
 
 export async function getApplicationState({ student, openingId }: ApplicationFixture) {
   return (await student.call(getOpeningEndpoint, { openingId })).application?.state;
 }
 
-export async function listApplicantIds({ professor, openingId }: ApplicationFixture) {
+export async function listApplicationIds({ professor, openingId }: ApplicationFixture) {
   const { items } = await professor.call(listApplicantsEndpoint, { openingId });
-  return items.map(({ userId }) => userId);
+  return items.map(({ applicationId }) => applicationId);
 }
 
 export async function readAllPages<Item, Cursor>(

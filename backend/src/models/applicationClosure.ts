@@ -1,5 +1,4 @@
 import { ApiError } from '@carrel/common/api/endpoint';
-import type { ApplicationKey } from '@carrel/common/api/openings';
 import type { Query } from 'firebase-admin/firestore';
 import type { BackendContext } from '../context';
 import { runTransactionWithEvents } from '../notifications/pendingEvents';
@@ -9,6 +8,7 @@ import {
   getApplicationReference,
   queryApplicationsBy,
   type Application,
+  type ApplicationKey,
 } from './applications';
 import { readQuery } from './database';
 

@@ -1,10 +1,11 @@
 import { ApiError } from '@carrel/common/api/endpoint';
-import type { ApplicationKey, ApplicationState } from '@carrel/common/api/openings';
+import type { ApplicationState } from '@carrel/common/api/openings';
 import { getConnectionId } from '@carrel/common/entities/connection';
 import type { Profile } from '@carrel/common/entities/profile';
 import { isAcceptingRequests } from '@carrel/common/rules/availability';
 import { isVerifiedProfessor } from '@carrel/common/rules/openings';
 import type { Transaction } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
 import type { BackendContext } from '../context';
 import { runTransactionWithEvents } from '../notifications/pendingEvents';
 import {
@@ -24,7 +25,12 @@ import {
   type Opening,
 } from './openings';
 
-/** `applications/{openingId}_{studentId}`: server-only. */
+export interface ApplicationKey {
+  openingId: string;
+  studentId: string;
+}
+
+/** `applications/{applicationId}`: server-only. */
 export interface Application extends ApplicationKey {
   professorId: string;
   /** One per question of the opening, in the same order. */
@@ -36,8 +42,20 @@ export interface Application extends ApplicationKey {
 
 export const getApplications = () => getCollection<Application>('applications');
 
-export function getApplicationReference({ openingId, studentId }: ApplicationKey) {
-  return getApplications().doc(`${openingId}_${studentId}`);
+/** The professor receives this id, also in page cursors, so it must not contain `studentId`. */
+export function getApplicationId({ openingId, studentId }: ApplicationKey): string {
+  return createHash('sha256').update(`${openingId}_${studentId}`).digest('hex');
+}
+
+export function getApplicationReference(key: ApplicationKey) {
+  return getApplications().doc(getApplicationId(key));
+}
+
+/** Throws the same error whether the application is missing or went to someone else. */
+export async function getReceivedApplication(professorId: string, applicationId: string) {
+  const application = await readDocument(getApplications().doc(applicationId));
+  if (application?.professorId !== professorId) throw new ApiError('not_found');
+  return application;
 }
 
 export function findApplication(key: ApplicationKey, transaction?: Transaction) {

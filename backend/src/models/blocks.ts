@@ -54,7 +54,12 @@ export async function getBlockedIds(userId: string): Promise<Set<string>> {
   );
 }
 
-export async function blockUser(context: BackendContext, blocker: Profile, blockedId: string) {
+export async function blockUser(
+  context: BackendContext,
+  blocker: Profile,
+  blockedId: string,
+  { isApplicant }: { isApplicant: boolean },
+) {
   const blockerId = blocker.userId;
   if (blockerId === blockedId) throw new ApiError('invalid_request');
   const target = await findProfile(blockedId);
@@ -66,7 +71,7 @@ export async function blockUser(context: BackendContext, blocker: Profile, block
       blockerId,
       blockedId,
       memberIds: [blockerId, blockedId],
-      isPersonaKnown: isVisible || before !== undefined,
+      isPersonaKnown: isVisible || isApplicant || before !== undefined,
       createdAt: context.now,
     });
     if (before) {

@@ -10,7 +10,7 @@ import type { Profile } from '@carrel/common/entities/profile';
 import { isVerifiedProfessor } from '@carrel/common/rules/openings';
 import { canSee } from '@carrel/common/rules/visibility';
 import { FieldPath, type OrderByDirection, type Query } from 'firebase-admin/firestore';
-import { queryApplicationsBy, queryApplicationsTo } from './applications';
+import { getApplicationId, queryApplicationsBy, queryApplicationsTo } from './applications';
 import { readDocuments } from './database';
 import { OPENING_PAGE_SIZE, readRankedPage } from './openingRanking';
 import {
@@ -109,8 +109,10 @@ export async function listApplicants(
   const items = page.items.flatMap(({ studentId, answers }) => {
     const student = students.find(({ userId }) => userId === studentId);
     if (!student) return [];
-    const { userId, pseudonym, avatar, goals } = student;
-    return { userId, pseudonym, avatar, goals, answers };
+    const { pseudonym, avatar, goals } = student;
+    const applicationId = getApplicationId({ openingId, studentId });
+    const userId = state === 'accepted' ? studentId : null;
+    return { applicationId, userId, pseudonym, avatar, goals, answers };
   });
   return { ...page, items };
 }

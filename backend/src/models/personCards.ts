@@ -2,6 +2,7 @@ import { ApiError } from '@carrel/common/api/endpoint';
 import { isOpenRequest } from '@carrel/common/entities/connection';
 import { toPersonCard, type PersonCard, type Profile } from '@carrel/common/entities/profile';
 import { canSee } from '@carrel/common/rules/visibility';
+import { findUndecidedApplicantIds } from './applicantAnonymity';
 import { isPairBlocked } from './blocks';
 import { findConnectionBetween } from './connections';
 import { findProfile } from './profiles';
@@ -22,8 +23,9 @@ export async function getPersonCard(
     connection?.userA === userId &&
     isOpenRequest(connection, now) &&
     canSee(target, viewer, { isBlocked, now });
-  const isAllowed =
-    connection?.state === 'active' || hasSentRequest || canSee(viewer, target, { isBlocked, now });
-  if (!isAllowed) throw new ApiError('person_unavailable');
+  if (connection?.state === 'active' || hasSentRequest) return toPersonCard(target);
+  const applicantIds = await findUndecidedApplicantIds(viewer, [target]);
+  if (!canSee(viewer, target, { isBlocked, now }) || applicantIds.has(userId))
+    throw new ApiError('person_unavailable');
   return toPersonCard(target);
 }

@@ -5,6 +5,7 @@ import { involvesMinor, type Party } from '@carrel/common/entities/moderation';
 import type { Profile } from '@carrel/common/entities/profile';
 import type { ReportReason } from '@carrel/common/entities/user';
 import type { BackendContext } from '../context';
+import { resolveUserId } from './applicantAnonymity';
 import { blockUser } from './blocks';
 import { toParty } from './caseParties';
 import { findConnectionBetween } from './connections';
@@ -50,7 +51,8 @@ function getPriority(report: Pick<Report, 'reason' | 'reporter' | 'target'>): nu
 
 export async function createReport(context: BackendContext, reporter: Profile, input: NewReport) {
   const { now } = context;
-  const { userId: targetUserId, reason, note } = input;
+  const { reason, note, applicationId } = input;
+  const targetUserId = await resolveUserId(reporter.userId, input);
   if (targetUserId === reporter.userId) throw new ApiError('invalid_request');
   const [target, connection] = await Promise.all([
     findProfile(targetUserId),
@@ -59,7 +61,8 @@ export async function createReport(context: BackendContext, reporter: Profile, i
   // There is no visibility check: blocking the reporter or requesting deletion prevents no report.
   if (!target) throw new ApiError('person_unavailable');
   // The block is idempotent and goes first, so that a retry after a failure files only one report.
-  if (input.shouldBlock) await blockUser(context, reporter, targetUserId);
+  if (input.shouldBlock)
+    await blockUser(context, reporter, targetUserId, { isApplicant: applicationId !== undefined });
 
   const reference = getReports().doc();
   const parties = { reporter: toParty(reporter, now), target: toParty(target, now) };

@@ -13,7 +13,11 @@ import {
 } from '@carrel/common/api/openings';
 import { defineRoute } from '../http/route';
 import { dismissApplication } from '../models/applicationClosure';
-import { acceptApplication, submitApplication } from '../models/applications';
+import {
+  acceptApplication,
+  getReceivedApplication,
+  submitApplication,
+} from '../models/applications';
 import {
   listApplicants,
   listAppliedOpenings,
@@ -55,11 +59,13 @@ export const openingRoutes = [
     listApplicants(caller, input, context.now),
   ),
   defineRoute(acceptApplicationEndpoint, async ({ context, caller, input }) => {
-    const { connectionId, isLastSeat } = await acceptApplication(context, caller.userId, input);
-    if (isLastSeat) await enqueueJob(context, closeApplicationsJob, { openingId: input.openingId });
+    const key = await getReceivedApplication(caller.userId, input.applicationId);
+    const { connectionId, isLastSeat } = await acceptApplication(context, caller.userId, key);
+    if (isLastSeat) await enqueueJob(context, closeApplicationsJob, { openingId: key.openingId });
     return { connectionId };
   }),
-  defineRoute(declineApplicationEndpoint, ({ context, caller, input }) =>
-    dismissApplication(context, caller.userId, input),
-  ),
+  defineRoute(declineApplicationEndpoint, async ({ context, caller, input }) => {
+    const key = await getReceivedApplication(caller.userId, input.applicationId);
+    await dismissApplication(context, caller.userId, key);
+  }),
 ];

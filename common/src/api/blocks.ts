@@ -2,17 +2,27 @@ import { z } from 'zod';
 import { personaSchema } from '../entities/profile';
 import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
 
-const userReferenceSchema = z.object({ userId: documentIdSchema });
+/** One of the two is required. A professor knows an undecided applicant only by `applicationId`. */
+export const personReferenceSchema = z.object({
+  userId: documentIdSchema.optional(),
+  applicationId: documentIdSchema.optional(),
+});
+
+export type PersonReference = z.infer<typeof personReferenceSchema>;
 
 export const blockUserEndpoint = defineEndpoint({
   path: '/blocks/add',
   access: 'member',
-  request: userReferenceSchema,
+  request: personReferenceSchema,
   reply: emptySchema,
   isIdempotent: true,
 });
 
-export const unblockUserEndpoint = defineEndpoint({ ...blockUserEndpoint, path: '/blocks/remove' });
+export const unblockUserEndpoint = defineEndpoint({
+  ...blockUserEndpoint,
+  path: '/blocks/remove',
+  request: z.object({ userId: documentIdSchema }),
+});
 
 const blockedPersonSchema = z.object({
   userId: z.string(),

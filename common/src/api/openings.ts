@@ -27,9 +27,7 @@ export type RankingCursor = z.infer<typeof rankingCursorSchema>;
 
 const pageRequestSchema = z.object({ cursor: pageCursorSchema.nullable().default(null) });
 const openingReferenceSchema = z.object({ openingId: documentIdSchema });
-
-const applicationKeySchema = openingReferenceSchema.extend({ studentId: documentIdSchema });
-export type ApplicationKey = z.infer<typeof applicationKeySchema>;
+const applicationReferenceSchema = z.object({ applicationId: documentIdSchema });
 
 const applicationStateSchema = z.enum(['pending', 'accepted', 'closed', 'withdrawn']);
 export type ApplicationState = z.infer<typeof applicationStateSchema>;
@@ -56,10 +54,15 @@ const openingPageSchema = z.object({
   nextCursor: pageCursorSchema.nullable(),
 });
 
-/** All that a professor receives about an applicant. `userId` serves blocking and reporting. */
+/** All that a professor receives about an applicant. */
 const applicantSchema = personCardSchema
-  .pick({ userId: true, pseudonym: true, avatar: true, goals: true })
-  .extend({ answers: z.array(z.string()) });
+  .pick({ pseudonym: true, avatar: true, goals: true })
+  .extend({
+    applicationId: z.string(),
+    /** Null until the application is accepted, because it leads to the ordinary card. */
+    userId: z.string().nullable(),
+    answers: z.array(z.string()),
+  });
 export type Applicant = z.infer<typeof applicantSchema>;
 
 export const postOpeningEndpoint = defineEndpoint({
@@ -158,7 +161,7 @@ export type ApplicantQuery = z.infer<typeof listApplicantsEndpoint.request>;
 export const acceptApplicationEndpoint = defineEndpoint({
   path: '/applications/accept',
   access: 'member',
-  request: applicationKeySchema,
+  request: applicationReferenceSchema,
   reply: z.object({ connectionId: z.string() }),
   errors: ['opening_closed', 'request_closed', 'person_unavailable', 'capacity_reached'],
   isIdempotent: true,
@@ -167,7 +170,7 @@ export const acceptApplicationEndpoint = defineEndpoint({
 export const declineApplicationEndpoint = defineEndpoint({
   path: '/applications/decline',
   access: 'member',
-  request: applicationKeySchema,
+  request: applicationReferenceSchema,
   reply: emptySchema,
   errors: ['request_closed'],
   isIdempotent: true,

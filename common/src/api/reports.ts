@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { REPORT_REASONS } from '../entities/user';
 import { createTextSchema } from '../text';
+import { personReferenceSchema } from './blocks';
 import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
 
 export const MAX_CASE_NOTE_LENGTH = 1000;
@@ -12,11 +13,10 @@ export const caseNoteSchema = createTextSchema(MAX_CASE_NOTE_LENGTH);
 export const createReportEndpoint = defineEndpoint({
   path: '/reports/create',
   access: 'member',
-  request: z.object({
-    userId: documentIdSchema,
+  request: personReferenceSchema.extend({
     reason: z.enum(REPORT_REASONS),
     note: caseNoteSchema,
-    /** From the chat between the reporter and `userId`. The server copies their text. */
+    /** From the chat between the reporter and the target. The server copies their text. */
     messageIds: z.array(documentIdSchema).max(MAX_REPORTED_MESSAGE_COUNT),
     openingId: documentIdSchema.optional(),
     shouldBlock: z.boolean(),

@@ -1,4 +1,4 @@
-import { getApplications } from '@carrel/backend/models/applications';
+import { getApplicationId, getApplications } from '@carrel/backend/models/applications';
 import { readQuery } from '@carrel/backend/models/database';
 import { getOpenings, isOpeningOpen } from '@carrel/backend/models/openings';
 import {
@@ -105,10 +105,10 @@ export const openingsScenario: Scenario = {
   },
 
   simulate({ people, findSimulatedPerson }) {
-    respondToChanges(
-      getApplications().where('state', '==', 'pending'),
-      async ({ professorId, openingId, studentId }) =>
-        findSimulatedPerson(professorId)?.call(acceptApplicationEndpoint, { openingId, studentId }),
+    respondToChanges(getApplications().where('state', '==', 'pending'), async (application) =>
+      findSimulatedPerson(application.professorId)?.call(acceptApplicationEndpoint, {
+        applicationId: getApplicationId(application),
+      }),
     );
     respondToChanges(getOpenings(), async (opening) => {
       if (findSimulatedPerson(opening.professorId) || !isOpeningOpen(opening, new Date())) return;

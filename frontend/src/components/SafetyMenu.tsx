@@ -1,4 +1,4 @@
-import { blockUserEndpoint } from '@carrel/common/api/blocks';
+import { blockUserEndpoint, type PersonReference } from '@carrel/common/api/blocks';
 import { leaveConnectionEndpoint } from '@carrel/common/api/connections';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -12,8 +12,7 @@ import { IconButton } from './IconButton';
 import { MenuRow } from './MenuRow';
 import { RowGroup } from './RowGroup';
 
-interface SafetyMenuProps {
-  userId: string;
+interface SafetyMenuProps extends PersonReference {
   name: string;
   /** A research opening that a report should include. */
   openingId?: string;
@@ -21,7 +20,7 @@ interface SafetyMenuProps {
 }
 
 /** The button that offers Leave, Block and Report, wherever a person is shown. */
-export function SafetyMenu({ userId, name, openingId, onBlocked }: SafetyMenuProps) {
+export function SafetyMenu({ userId, applicationId, name, openingId, onBlocked }: SafetyMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
@@ -40,7 +39,7 @@ export function SafetyMenu({ userId, name, openingId, onBlocked }: SafetyMenuPro
 
   function openReport() {
     closeDialog();
-    navigation.navigate('Report', { userId, openingId });
+    navigation.navigate('Report', { userId, applicationId, openingId });
   }
 
   return (
@@ -81,7 +80,7 @@ export function SafetyMenu({ userId, name, openingId, onBlocked }: SafetyMenuPro
           message={t('safety.blockExplanation')}
           confirmLabel={t('safety.block')}
           mutation={block}
-          onConfirm={() => block.mutate({ userId })}
+          onConfirm={() => block.mutate({ userId, applicationId })}
           onClose={closeDialog}
         />
       )}

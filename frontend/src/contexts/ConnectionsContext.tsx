@@ -14,6 +14,8 @@ export function ConnectionsProvider({ children }: PropsWithChildren) {
 /** All of the member's connections, in any state; undefined while they load. */
 export const useConnections = () => use(ConnectionsContext);
 
-export function useConnectionWith(partnerId: string): Connection | undefined {
-  return useConnections()?.find(({ memberIds }) => memberIds.includes(partnerId));
+export function useConnectionWith(partnerId: string | undefined): Connection | undefined {
+  return useConnections()?.find(({ memberIds }) =>
+    memberIds.some((memberId) => memberId === partnerId),
+  );
 }

@@ -9,7 +9,12 @@ import {
   postOpeningEndpoint,
   withdrawApplicationEndpoint,
 } from '@carrel/common/api/openings';
-import { acceptApplicant, applyToOpening, buildNewOpening } from '../openings';
+import {
+  acceptApplicant,
+  applyToOpening,
+  buildNewOpening,
+  toApplicationReference,
+} from '../openings';
 import type { Participants } from './participants';
 
 /** Leaves an accepted, a declined, a withdrawn and a pending application. */
@@ -24,7 +29,10 @@ export async function exerciseOpenings({ student, professor }: Participants) {
   await acceptApplicant({ ...accepted, professor, student });
 
   const declined = await postAndApply();
-  await professor.call(declineApplicationEndpoint, { ...declined, studentId: student.userId });
+  await professor.call(
+    declineApplicationEndpoint,
+    toApplicationReference({ ...declined, student }),
+  );
   await professor.call(closeOpeningEndpoint, declined);
 
   await student.call(withdrawApplicationEndpoint, await postAndApply());

@@ -1,3 +1,4 @@
+import type { PersonReference } from '@carrel/common/api/blocks';
 import { AuditLogScreen } from '../../screens/moderation/AuditLogScreen';
 import { BansScreen } from '../../screens/moderation/BansScreen';
 import { IdCaseScreen } from '../../screens/moderation/IdCaseScreen';
@@ -10,7 +11,7 @@ import { VerificationScreen } from '../../screens/verification/VerificationScree
 import type { StackDefinition } from '../routes';
 
 export type ModerationRoutes = {
-  Report: { userId: string; openingId?: string };
+  Report: (PersonReference & { openingId?: string }) | undefined;
   Verification: undefined;
   Reports: undefined;
   ReportCase: { reportId: string };
@@ -22,7 +23,7 @@ export type ModerationRoutes = {
 };
 
 export const moderationStack: StackDefinition<ModerationRoutes> = {
-  Report: { component: ReportScreen, path: 'report/:userId' },
+  Report: { component: ReportScreen, path: 'report/:userId?' },
   Verification: { component: VerificationScreen, path: 'verification' },
   Reports: { component: ReportQueueScreen, path: 'moderation/reports' },
   ReportCase: { component: ReportCaseScreen, path: 'moderation/reports/:reportId' },

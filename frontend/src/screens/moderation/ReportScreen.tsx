@@ -19,13 +19,13 @@ import { MessagePicker } from './MessagePicker';
 
 export function ReportScreen() {
   const { t } = useTranslation();
-  const { userId, openingId } = useRouteParams<'Report'>();
+  const target = useRouteParams<'Report'>() ?? {};
   const { showToast } = useToast();
   const queryClient = useQueryClient();
-  const connection = useConnectionWith(userId);
+  const connection = useConnectionWith(target.userId);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createReportEndpoint.request),
-    defaultValues: { userId, openingId, note: '', messageIds: [], shouldBlock: true },
+    defaultValues: { ...target, note: '', messageIds: [], shouldBlock: true },
   });
   const reason = useController({ control, name: 'reason' }).field;
   const messageIds = useController({ control, name: 'messageIds' }).field;

@@ -3,7 +3,6 @@ import {
   acceptApplicationEndpoint,
   declineApplicationEndpoint,
   type Applicant,
-  type ApplicationKey,
   type OpeningView,
 } from '@carrel/common/api/openings';
 import { useTranslation } from 'react-i18next';
@@ -22,32 +21,40 @@ import { OPENING_QUERY_ENDPOINTS, useRemovePendingApplicant } from './openingQue
 interface ApplicantCardProps {
   opening: OpeningView;
   applicant: Applicant;
-  isAccepted: boolean;
 }
 
-/** Has no link to the applicant's profile, which would show their university and language. */
-export function ApplicantCard({ opening, applicant, isAccepted }: ApplicantCardProps) {
-  const { userId, pseudonym, avatar, goals, answers } = applicant;
+export function ApplicantCard({ opening, applicant }: ApplicantCardProps) {
+  const { applicationId, userId, pseudonym, avatar, goals, answers } = applicant;
   return (
     <Card testID="applicant-card">
       <PersonRow avatar={avatar} name={pseudonym}>
-        <SafetyMenu userId={userId} name={pseudonym} openingId={opening.id} />
+        <SafetyMenu
+          userId={userId ?? undefined}
+          applicationId={applicationId}
+          name={pseudonym}
+          openingId={opening.id}
+        />
       </PersonRow>
       <GoalTags goals={goals} sharedGoals={opening.goals} />
       <QuestionList questions={opening.questions} answers={answers} />
-      {isAccepted ? (
+      {userId !== null ? (
         <OpenChatButton partnerId={userId} />
       ) : (
-        <DecisionButtons applicationKey={{ openingId: opening.id, studentId: userId }} />
+        <DecisionButtons openingId={opening.id} applicationId={applicationId} />
       )}
     </Card>
   );
 }
 
-function DecisionButtons({ applicationKey }: { applicationKey: ApplicationKey }) {
+interface DecisionButtonsProps {
+  openingId: string;
+  applicationId: string;
+}
+
+function DecisionButtons({ openingId, applicationId }: DecisionButtonsProps) {
   const { t } = useTranslation();
   const { showToast, showError } = useToast();
-  const removeApplicant = useRemovePendingApplicant(applicationKey);
+  const removeApplicant = useRemovePendingApplicant(openingId, applicationId);
   const mutationOptions = {
     invalidates: OPENING_QUERY_ENDPOINTS,
     onSuccess: removeApplicant,
@@ -71,12 +78,12 @@ function DecisionButtons({ applicationKey }: { applicationKey: ApplicationKey })
         variant="quiet"
         label={t('common.decline')}
         isBusy={decline.isPending}
-        onPress={() => decline.mutate(applicationKey)}
+        onPress={() => decline.mutate({ applicationId })}
       />
       <ActionButton
         label={t('common.accept')}
         isBusy={accept.isPending}
-        onPress={() => accept.mutate(applicationKey)}
+        onPress={() => accept.mutate({ applicationId })}
       />
     </ButtonRow>
   );

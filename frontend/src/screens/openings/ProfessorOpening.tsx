@@ -54,14 +54,8 @@ export function ProfessorOpening({ opening }: { opening: OpeningView }) {
       <PagedCardList
         query={query}
         header={header}
-        getKey={({ userId }) => userId}
-        renderCard={(applicant) => (
-          <ApplicantCard
-            opening={opening}
-            applicant={applicant}
-            isAccepted={state === 'accepted'}
-          />
-        )}
+        getKey={({ applicationId }) => applicationId}
+        renderCard={(applicant) => <ApplicantCard opening={opening} applicant={applicant} />}
         emptyState={<EmptyState icon="people-outline" title={t(TEXT_KEYS_BY_STATE[state].empty)} />}
       />
     </StackScreen>

@@ -6,7 +6,6 @@ import {
   listPostedOpeningsEndpoint,
   listRankedOpeningsEndpoint,
   type Applicant,
-  type ApplicationKey,
   type PageCursor,
 } from '@carrel/common/api/openings';
 import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
@@ -72,12 +71,12 @@ export function usePagedItems<Item>(endpoint: PagedEndpoint<Item>, input: object
 }
 
 /** Edits the cached list, because a refetch after each decision would reload every page. */
-export function useRemovePendingApplicant({ openingId, studentId }: ApplicationKey) {
+export function useRemovePendingApplicant(openingId: string, applicationId: string) {
   const queryClient = useQueryClient();
   const { path } = listApplicantsEndpoint;
   const omitApplicant = (page: Page<Applicant, PageCursor>) => ({
     ...page,
-    items: page.items.filter(({ userId }) => userId !== studentId),
+    items: page.items.filter((applicant) => applicant.applicationId !== applicationId),
   });
   return () => {
     queryClient.setQueriesData<InfiniteData<Page<Applicant, PageCursor>>>(
