@@ -7,9 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  'superjson',
-  'copy-anything',
-  'is-what',
 ];
 
 function createProject(platform) {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { parse, stringify } from 'superjson';
+import { parseStoredJson, stringifyStoredJson } from './storedJson';
 
 const ROOT_PREFIX = 'account/';
 // Text that exists only on this device. Every other entry can be fetched again.
@@ -26,16 +26,27 @@ export async function clearAccountStorage(): Promise<void> {
   await AsyncStorage.multiRemove(await getAccountKeys());
 }
 
-/** Keeps the outbox and the drafts. An open `AccountStorage` must be opened again afterwards. */
+/** Keeps the outbox and the drafts. An open `AccountStorage` still holds the rest in memory. */
 export async function clearCachedAccountData(): Promise<void> {
   const keys = await getAccountKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => !UNSENT_TEXT_KEY.test(key)));
 }
 
+/** Android allows 6 MB and browsers about 5, so cached chats must give way to unsent text. */
+async function storeText(key: string, text: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch (error) {
+    if (!UNSENT_TEXT_KEY.test(key)) throw error;
+    await clearCachedAccountData();
+    await AsyncStorage.setItem(key, text);
+  }
+}
+
 /** A corrupt entry counts as absent, since it would otherwise crash every start. */
 function parseEntry<Value>(text: string | null | undefined): Value | undefined {
   try {
-    return text ? parse<Value>(text) : undefined;
+    return text ? parseStoredJson<Value>(text) : undefined;
   } catch {
     return undefined;
   }
@@ -54,9 +65,9 @@ export async function openAccountStorage(userId: string): Promise<AccountStorage
   async function write(key: string, value: unknown): Promise<void> {
     // A listener can fire between the sign-out and the unmount.
     if (openUserId !== userId) return;
-    const text = stringify(value);
+    const text = stringifyStoredJson(value);
     entries.set(prefix + key, text);
-    await AsyncStorage.setItem(prefix + key, text);
+    await storeText(prefix + key, text);
   }
 
   return {
