@@ -11,7 +11,7 @@ import { deleteCrashPlan, listInterruptedWorkIds, requestCrash } from './crashPl
 
 const CHAT_COUNT = 50;
 const BODIES = Array.from({ length: 6 }, (_, index) => `Message ${index}`);
-// Each chat's last message is its 50th, so one lost or repeated count also changes the XP.
+// Each chat's last message is its 50th, so one lost count also loses XP.
 const EXPECTED_MESSAGE_COUNT = 50;
 const INITIAL_MESSAGE_COUNT = EXPECTED_MESSAGE_COUNT - 2 * BODIES.length;
 // 5 for a first message and 20 for reaching 50 messages.
