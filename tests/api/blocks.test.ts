@@ -1,11 +1,13 @@
+import { getBlocks, MAX_BLOCK_COUNT } from '@carrel/backend/models/blocks';
+import { createBatch } from '@carrel/backend/models/database';
 import {
   blockUserEndpoint,
   listBlocksEndpoint,
   unblockUserEndpoint,
 } from '@carrel/common/api/blocks';
 import { leaveConnectionEndpoint, requestConnectionEndpoint } from '@carrel/common/api/connections';
-import { expect, test } from 'vitest';
-import { createChat, getConnection } from '../support/chats';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { createChat, getConnection, type Chat } from '../support/chats';
 import { createMember, getBirthYear } from '../support/members';
 
 const UNAVAILABLE = { code: 'person_unavailable' };
@@ -46,5 +48,30 @@ test("blocking a minor's id tells an adult nothing about them", async () => {
   await adult.call(blockUserEndpoint, { userId: minor.userId });
   expect(await adult.call(listBlocksEndpoint, {})).toEqual({
     people: [{ userId: minor.userId, persona: null }],
+  });
+});
+
+describe('with a full block list', () => {
+  let chat: Chat;
+
+  beforeAll(async () => {
+    chat = await createChat();
+    const blockerId = chat.alice.userId;
+    const batch = createBatch();
+    for (let index = 0; index < MAX_BLOCK_COUNT; index++)
+      batch.set(getBlocks().doc(`${blockerId}_${index}`), { blockerId }, { merge: true });
+    await batch.commit();
+  });
+
+  test('a stranger cannot be blocked', async () => {
+    const { userId } = await createMember();
+    await expect(chat.alice.call(blockUserEndpoint, { userId })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  test('a chat partner can still be blocked', async () => {
+    await chat.alice.call(blockUserEndpoint, { userId: chat.bob.userId });
+    expect((await getConnection(chat.connectionId)).state).toBe('blocked');
   });
 });

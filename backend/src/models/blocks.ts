@@ -11,6 +11,9 @@ import { findConnectionBetween, writeConnection } from './connections';
 import { getCollection, readDocument, readQuery, runTransaction } from './database';
 import { findProfile, findProfiles } from './profiles';
 
+/** Lists read all of a person's blocks. Someone who has made contact can be blocked beyond this. */
+export const MAX_BLOCK_COUNT = 1000;
+
 interface Block {
   blockerId: string;
   blockedId: string;
@@ -20,7 +23,7 @@ interface Block {
   createdAt: Date;
 }
 
-const getBlocks = () => getCollection<Block>('blocks');
+export const getBlocks = () => getCollection<Block>('blocks');
 
 function getBlockReference(blockerId: string, blockedId: string) {
   return getBlocks().doc(`${blockerId}_${blockedId}`);
@@ -54,6 +57,11 @@ export async function getBlockedIds(userId: string): Promise<Set<string>> {
   );
 }
 
+async function isBlockListFull(blockerId: string): Promise<boolean> {
+  const snapshot = await queryBlocksBy(blockerId).limit(MAX_BLOCK_COUNT).count().get();
+  return snapshot.data().count >= MAX_BLOCK_COUNT;
+}
+
 export async function blockUser(
   context: BackendContext,
   blocker: Profile,
@@ -62,16 +70,21 @@ export async function blockUser(
 ) {
   const blockerId = blocker.userId;
   if (blockerId === blockedId) throw new ApiError('invalid_request');
-  const target = await findProfile(blockedId);
+  const [target, isListFull] = await Promise.all([
+    findProfile(blockedId),
+    isBlockListFull(blockerId),
+  ]);
   const isVisible =
     target !== undefined && canSee(blocker, target, { isBlocked: false, now: context.now });
   await runTransactionWithEvents(context, async (transaction, recordEvent) => {
     const before = await findConnectionBetween(blockerId, blockedId, transaction);
+    const hasContact = isApplicant || before !== undefined;
+    if (isListFull && !hasContact) throw new ApiError('forbidden');
     transaction.set(getBlockReference(blockerId, blockedId), {
       blockerId,
       blockedId,
       memberIds: [blockerId, blockedId],
-      isPersonaKnown: isVisible || isApplicant || before !== undefined,
+      isPersonaKnown: isVisible || hasContact,
       createdAt: context.now,
     });
     if (before) {
