@@ -17,7 +17,8 @@ service cloud.firestore {
 
     match /profiles/{userId} {
       allow get: if isOwner(userId);
-      allow update: if isActiveOwner(userId) && isValidProfileUpdate(request.resource.data);
+      allow update: if isActiveOwner(userId) && isValidProfileUpdate(request.resource.data)
+        && (isPauseOver(getUser().editPausedUntil) || isLeavingMap(request.resource.data));
     }
 
     match /identities/{userId} {
@@ -97,7 +98,16 @@ service cloud.firestore {
       return request.auth.uid in connection.memberIds
         && connection.state == 'active'
         && user.status == 'active'
-        && (user.sendPausedUntil == null || user.sendPausedUntil <= request.time);
+        && isPauseOver(user.sendPausedUntil);
+    }
+
+    function isPauseOver(pausedUntil) {
+      return pausedUntil == null || pausedUntil <= request.time;
+    }
+
+    // No rate limit may keep a person visible.
+    function isLeavingMap(profile) {
+      return !profile.mapVisible && profile.diff(resource.data).affectedKeys().hasOnly(['mapVisible']);
     }
 
     function canWatchMap(profile, ageGroup) {

@@ -36,7 +36,12 @@ export const databases = {
   moderator: environment.authenticatedContext('moderator', { moderator: true }).firestore(),
 };
 
-export const USER = { role: 'student', status: 'active', sendPausedUntil: null };
+export const USER = {
+  role: 'student',
+  status: 'active',
+  sendPausedUntil: null,
+  editPausedUntil: null,
+};
 export const CONNECTION = { memberIds: ['owner', 'partner'], state: 'active', messageCount: 0 };
 export const PROFILE = {
   role: 'student',

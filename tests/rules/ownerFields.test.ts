@@ -4,7 +4,7 @@ import { LANGUAGES } from '@carrel/common/languages';
 import { MAX_ABOUT_LENGTH, MAX_GOAL_COUNT } from '@carrel/common/limits';
 import { doc, getDocFromServer, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { beforeEach, expect, test } from 'vitest';
-import { databases, isAllowed, PROFILE, writeAccounts, writeAsServer } from './environment';
+import { databases, isAllowed, PROFILE, USER, writeAccounts, writeAsServer } from './environment';
 
 const canUpdateProfile = (changes) =>
   isAllowed(updateDoc(doc(databases.owner, 'profiles/owner'), changes));
@@ -40,6 +40,24 @@ test.each([
   [MAX_ABOUT_LENGTH + 1, false],
 ])('an about text of %i emoji is accepted: %s', async (length, expected) => {
   expect(await canUpdateProfile({ about: '😀'.repeat(length) })).toBe(expected);
+});
+
+test.each([
+  ['refuses an edit during a pause', 600_000, { about: 'Edited' }, false],
+  [
+    'refuses an edit that also leaves the map during a pause',
+    600_000,
+    { about: 'Edited', mapVisible: false },
+    false,
+  ],
+  ['accepts leaving the map during a pause', 600_000, { mapVisible: false }, true],
+  ['accepts an edit after a pause', -600_000, { about: 'Edited' }, true],
+])('%s', async (_name, offsetMs, changes, expected) => {
+  await writeAsServer({
+    'users/owner': { ...USER, editPausedUntil: new Date(Date.now() + offsetMs) },
+    'profiles/owner': { ...PROFILE, mapVisible: true },
+  });
+  expect(await canUpdateProfile(changes)).toBe(expected);
 });
 
 test('accepts every choice that the app offers', async () => {

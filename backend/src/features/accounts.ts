@@ -1,6 +1,7 @@
 import { disableSignIn } from '../models/deletion';
 import { getIdentities } from '../models/identities';
 import { getPreferences } from '../models/preferences';
+import { pauseFloodingEditor } from '../models/floodPauses';
 import { findProfile } from '../models/profiles';
 import { closeSuspendedAccount } from '../models/suspension';
 import { defineDocumentSource } from '../personalData/source';
@@ -14,6 +15,7 @@ export const accountsFeature: Feature = {
   routes: [healthRoute, ...accountRoutes, ...profileRoutes],
   receivers: {
     async profileWritten(context, { userId, before, after }) {
+      if (before && after) await pauseFloodingEditor(context, before, after);
       if (!after || after.status === 'active' || after.status === before?.status) return;
       // The trigger can arrive after a ban has been lifted.
       const status = (await findProfile(userId))?.status;

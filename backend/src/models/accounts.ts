@@ -70,6 +70,7 @@ function buildUser(userId: string, { role, birthYear }: NewAccount, now: Date): 
     rulesAcceptedAt: now,
     deletionRequestedAt: null,
     sendPausedUntil: null,
+    editPausedUntil: null,
     sanction: null,
   };
 }

@@ -46,10 +46,15 @@ export function hasIdCheck(profile: Profile): boolean {
 }
 
 /** The fields that the rules let the owner write. */
-export type EditableProfile = Pick<
-  Profile,
-  'avatar' | 'goals' | 'about' | 'language' | 'mapVisible'
->;
+export const EDITABLE_PROFILE_FIELDS = [
+  'avatar',
+  'goals',
+  'about',
+  'language',
+  'mapVisible',
+] as const;
+
+export type EditableProfile = Pick<Profile, (typeof EDITABLE_PROFILE_FIELDS)[number]>;
 
 /** Everything that another member may learn about a person before a reveal. */
 export const personCardSchema = z.object({

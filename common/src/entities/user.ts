@@ -29,5 +29,7 @@ export interface User {
   deletionRequestedAt: Date | null;
   /** The rules reject this user's messages until this time. */
   sendPausedUntil: Date | null;
+  /** The same for profile edits. */
+  editPausedUntil: Date | null;
   sanction: Sanction | null;
 }

@@ -48,6 +48,7 @@ export function writeAccount(overrides: Partial<Profile> = {}) {
     rulesAcceptedAt: CREATED_AT,
     deletionRequestedAt: null,
     sendPausedUntil: null,
+    editPausedUntil: null,
     sanction: null,
   };
   writeDocument(`users/${userId}`, user);
