@@ -1,21 +1,27 @@
+import type { InitialState } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
-import { useRestartApp } from '../contexts/RecoveryContext';
+import { useRecovery } from '../contexts/RecoveryContext';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
 
-function RecoveryScreen({ onBack }: { onBack?: () => void }) {
-  const restartApp = useRestartApp();
+interface RecoveryProps {
+  onBack?: () => void;
+  getNavigationState?: () => InitialState;
+}
+
+function RecoveryScreen({ onBack, getNavigationState }: RecoveryProps) {
+  const { restartApp } = useRecovery();
   return (
     <Screen title={null} onBack={onBack}>
-      <ErrorState error={null} onRetry={restartApp} />
+      <ErrorState error={null} onRetry={() => restartApp(getNavigationState?.())} />
     </Screen>
   );
 }
 
 /** Replaces a subtree that threw while rendering with a recovery screen. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren<{ onBack?: () => void }>,
+  PropsWithChildren<RecoveryProps>,
   { hasCrashed: boolean }
 > {
   override state = { hasCrashed: false };
@@ -29,7 +35,7 @@ export class ErrorBoundary extends Component<
   }
 
   override render() {
-    if (!this.state.hasCrashed) return this.props.children;
-    return <RecoveryScreen onBack={this.props.onBack} />;
+    const { children, ...recoveryProps } = this.props;
+    return this.state.hasCrashed ? <RecoveryScreen {...recoveryProps} /> : children;
   }
 }

@@ -1,8 +1,16 @@
-import { createContext, Fragment, useCallback, useState, type PropsWithChildren } from 'react';
+import type { InitialState } from '@react-navigation/native';
+import { createContext, Fragment, useMemo, useState, type PropsWithChildren } from 'react';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { clearCachedAccountData } from '../services/accountStorage';
 
-const RecoveryContext = createContext<(() => Promise<void>) | null>(null);
+interface Recovery {
+  restartApp: (navigationState?: InitialState) => Promise<void>;
+  /** The screens that were open before the restart, until the navigator has reopened them. */
+  savedNavigationState: InitialState | undefined;
+  clearNavigationState: () => void;
+}
+
+const RecoveryContext = createContext<Recovery | null>(null);
 
 /**
  * A value that crashed a screen can be held by storage, the query cache or any provider, so
@@ -10,16 +18,25 @@ const RecoveryContext = createContext<(() => Promise<void>) | null>(null);
  */
 export function RecoveryProvider({ children }: PropsWithChildren) {
   const [restartCount, setRestartCount] = useState(0);
-  const restartApp = useCallback(async () => {
-    // A restart can still help when storage itself is what fails.
-    await clearCachedAccountData().catch(() => undefined);
-    setRestartCount((count) => count + 1);
-  }, []);
+  const [savedNavigationState, setSavedNavigationState] = useState<InitialState>();
+  const recovery = useMemo(
+    (): Recovery => ({
+      async restartApp(navigationState) {
+        // A restart can still help when storage itself is what fails.
+        await clearCachedAccountData().catch(() => undefined);
+        setSavedNavigationState(navigationState);
+        setRestartCount((count) => count + 1);
+      },
+      savedNavigationState,
+      clearNavigationState: () => setSavedNavigationState(undefined),
+    }),
+    [savedNavigationState],
+  );
   return (
-    <RecoveryContext value={restartApp}>
+    <RecoveryContext value={recovery}>
       <Fragment key={restartCount}>{children}</Fragment>
     </RecoveryContext>
   );
 }
 
-export const useRestartApp = () => useRequiredContext(RecoveryContext);
+export const useRecovery = () => useRequiredContext(RecoveryContext);

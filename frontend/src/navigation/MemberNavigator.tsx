@@ -1,12 +1,13 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { InitialState, LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { ConnectionsProvider } from '../contexts/ConnectionsContext';
 import { InboxProvider } from '../contexts/InboxContext';
 import { OutboxProvider } from '../contexts/OutboxContext';
+import { useRecovery } from '../contexts/RecoveryContext';
 import { useSession } from '../contexts/SessionContext';
 import { CallHost } from '../screens/call/CallHost';
 import { LocationHost } from '../screens/map/LocationHost';
@@ -34,13 +35,16 @@ const LINKING = {
 
 interface ScreenLayoutProps {
   children: ReactElement;
-  navigation: { goBack(): void };
+  navigation: { goBack(): void; getState(): InitialState };
   route: { name: string };
 }
 
 function wrapInErrorBoundary({ children, navigation, route }: ScreenLayoutProps) {
   return (
-    <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
+    <ErrorBoundary
+      onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}
+      getNavigationState={() => navigation.getState()}
+    >
       {children}
     </ErrorBoundary>
   );
@@ -49,6 +53,9 @@ function wrapInErrorBoundary({ children, navigation, route }: ScreenLayoutProps)
 export function MemberNavigator() {
   const { userId } = useSession();
   const { pushChannel } = useAdapters();
+  const { savedNavigationState, clearNavigationState } = useRecovery();
+  // The container remounts its screens if `initialState` is removed while it reads the launch URL.
+  const [initialState] = useState(savedNavigationState);
   useEffect(() => {
     // The inbox and mail still work when registration fails.
     pushChannel?.register(userId).catch(() => undefined);
@@ -58,7 +65,11 @@ export function MemberNavigator() {
     <ConnectionsProvider>
       <InboxProvider>
         <OutboxProvider>
-          <ThemedNavigation linking={LINKING}>
+          <ThemedNavigation
+            linking={LINKING}
+            initialState={initialState}
+            onReady={clearNavigationState}
+          >
             <LocationHost>
               <CallHost>
                 <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={wrapInErrorBoundary}>

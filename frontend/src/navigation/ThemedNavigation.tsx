@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type InitialState,
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
@@ -14,10 +15,13 @@ export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardS
 
 const DOCUMENT_TITLE = { enabled: false };
 
-export function ThemedNavigation({
-  linking,
-  children,
-}: PropsWithChildren<{ linking?: LinkingOptions<ParamListBase> }>) {
+interface ThemedNavigationProps extends PropsWithChildren {
+  linking?: LinkingOptions<ParamListBase>;
+  initialState?: InitialState;
+  onReady?: () => void;
+}
+
+export function ThemedNavigation({ children, ...props }: ThemedNavigationProps) {
   const { scheme, palette } = useAppearance();
   const { direction } = useLanguage();
   const { accent, background, border, text } = palette;
@@ -27,9 +31,9 @@ export function ThemedNavigation({
   };
   return (
     <NavigationContainer
+      {...props}
       theme={theme}
       direction={direction}
-      linking={linking}
       documentTitle={DOCUMENT_TITLE}
     >
       {children}
