@@ -37,7 +37,7 @@ test('a failed translation is marked as unavailable and retried later', async ({
   const { alice, bob, connectionId } = await createChat({ language: 'es' });
   const page = await openApp(bob, `/chat/${connectionId}`);
   await page.route(TRANSLATE_URL, (route) => route.abort(), { times: 1 });
-  await sendMessage(alice, connectionId, 'Hola', 'es');
+  await writeMessage(alice, connectionId, 'Hola', 'es');
   await expect(getBubble(page, 'Hola')).toContainText('Translation unavailable');
   await expect(getBubble(page, 'Hello')).toBeVisible({ timeout: 60_000 });
 });
