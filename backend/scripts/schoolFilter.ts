@@ -9,7 +9,8 @@ function compileTerms(terms: string): RegExp {
 // Primary and secondary education, whatever else the name says.
 const SCHOOL_TERMS = compileTerms(String.raw`(high|middle|elementary|primary|secondary) ?school,
   (grammar|public|day|prep|preparatory|charter|county|city|community) schools?,
-  school (district|board|division|corporation|system), isd\b, sixth form, \w*g[yi]mna[sz]i(?!c),
+  school (district|board|division|corporation|system), ^\w+ schools$, isd\b, sixth form,
+  \w*g[yi]mna[sz]i(?!c),
   lycée, lyceum(?! of the phil), lice(o|um|ul)\b(?!.*university$), technikum(?! wien), zespół szkół,
   szkoła podstawowa, (střední|stredná|základní|základná|srednja|osnovna)\b, berufs?(kolleg|bild),
   berufliche, \w*(gesamt|berufs|real|kantons|ober|mittel|grund|sekundar|gemeinschafts)schul,

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { UniversityRecord } from '../src/models/universities';
 import { isUniversityWord, splitWords } from '../src/models/universityNames';
+import { EXTRA_NAMES } from './extraUniversityNames';
 import { groupDomains, type DomainEntry } from './groupDomains';
 import { isSchool } from './schoolFilter';
 
@@ -11,23 +12,6 @@ const PACKAGE_DIRECTORY = path.dirname(
 );
 const DOMAINS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'data/lib/domains');
 
-// Names that the source lacks, or lists after that of a faculty or a college.
-const EXTRA_NAMES: Record<string, string[]> = {
-  'columbia.edu': ['Columbia University'],
-  'du.ac.in': ['University of Delhi'],
-  'nyu.edu': ['New York University'],
-  'sggw.waw.pl': ['Warsaw University of Life Sciences'],
-  'tum.de': ['Technical University of Munich', 'Technische Universität München'],
-  'uba.ar': ['Universidad de Buenos Aires'],
-  'ubc.ca': ['University of British Columbia'],
-  'ucl.ac.uk': ['University College London'],
-  'unal.edu.co': ['Universidad Nacional de Colombia'],
-  'unam.mx': ['Universidad Nacional Autónoma de México'],
-  'uniroma1.it': ['Sapienza Università di Roma'],
-  'univ-paris3.fr': ['Université Sorbonne Nouvelle'],
-  'utoronto.ca': ['University of Toronto'],
-  'uwaterloo.ca': ['University of Waterloo'],
-};
 const COUNTRY_BY_SUFFIX: Record<string, string> = {
   edu: 'US',
   uk: 'GB',
@@ -84,8 +68,8 @@ function readDomainEntries(): DomainEntry[] {
   const namesByDomain = readSourceNames();
   // The source deletes the names of an abused domain, but its students still need to find it.
   for (const domain of readLines('abused.txt')) {
-    if (NATIONAL_ACADEMIC_DOMAIN.test(domain) && !namesByDomain.has(domain))
-      namesByDomain.set(domain, [domain]);
+    const isAcademic = NATIONAL_ACADEMIC_DOMAIN.test(domain) || /^[^.]+\.edu$/.test(domain);
+    if (isAcademic && !namesByDomain.has(domain)) namesByDomain.set(domain, [domain]);
   }
   for (const [domain, names] of Object.entries(EXTRA_NAMES))
     namesByDomain.set(domain, [...names, ...(namesByDomain.get(domain) ?? [])]);
@@ -120,7 +104,10 @@ export function buildUniversityTable(): UniversityRecord[] {
   return groupDomains(entries).flatMap((group) => {
     const [mainEntry] = group.sort(compareEntries);
     if (!mainEntry) return [];
-    const name = group.map(({ names }) => names[0]).find(isWholeUniversity) ?? mainEntry.names[0];
+    const name =
+      EXTRA_NAMES[mainEntry.domain]?.[0] ??
+      group.map(({ names }) => names[0]).find(isWholeUniversity) ??
+      mainEntry.names[0];
     const allNames = new Set(group.flatMap(({ names }) => names));
     // Institutions outside the US also register .edu domains.
     const nationalEntry = group.find(

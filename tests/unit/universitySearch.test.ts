@@ -23,6 +23,13 @@ test.each([
   ['https://www.agh.edu.pl/en/', 'agh.edu.pl'],
   ['jan.kowalski@student.uj.edu.pl', 'uj.edu.pl'],
   ['massachusets institute', 'mit.edu'],
+  ['imperial', 'imperial.ac.uk'],
+  ['sciences po', 'sciencespo.fr'],
+  ['dartmouth', 'dartmouth.edu'],
+  ['boston university', 'bu.edu'],
+  ['erasmus rotterdam', 'eur.nl'],
+  ['salamanca', 'usal.es'],
+  ['tsukuba', 'tsukuba.ac.jp'],
 ])('%j finds %s first', async (query, expectedDomain) => {
   const [university] = await searchUniversities(query);
   expect(university.domains).toContain(expectedDomain);

@@ -24,15 +24,19 @@ function getExactnessRank(university: UniversityRecord, queryWords: string[]): n
   const query = getDistinctiveName(queryWords);
   const signals = [
     university.domains.some(
-      (domain) => domain === queryWords.join('.') || domain.split('.')[0] === query,
+      (domain) =>
+        domain === queryWords.join('.') || domain.split('.')[0] === query.replaceAll(' ', ''),
     ),
     names.some((words) => getDistinctiveName(words) === query),
+    names.some((words) => `${getDistinctiveName(words)} `.startsWith(`${query} `)),
     names.some((words) => words.join(' ') === queryWords.join(' ')) && queryWords.length > 1,
     names.some((words) => getAcronym(words) === query),
   ];
   const signalCount = signals.filter(Boolean).length;
   // The source also lists colleges; the weights rank them below and break ties.
-  const isUniversity = names.flat().some((word) => isUniversityWord(word) || word === 'institute');
+  const isUniversity = names
+    .flat()
+    .some((word) => isUniversityWord(word) || word.startsWith('institut'));
   const hasAcademicDomain = /\.(edu|ac\.\w\w)$/.test(university.id);
   return signalCount + (isUniversity ? 1.5 : 0) + (hasAcademicDomain ? 0.25 : 0);
 }
