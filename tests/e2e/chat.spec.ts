@@ -16,6 +16,18 @@ test('older messages load when scrolling up', async ({ openApp }) => {
   }).toPass({ timeout: 60_000 });
 });
 
+test('the latest message stays in view when a keyboard shrinks the chat', async ({ openApp }) => {
+  const chat = await createChat();
+  await exchangeMessages(chat, 15);
+  const page = await openApp(chat.alice, `/chat/${chat.connectionId}`);
+  for (const height of [760, 680, 600, 520]) {
+    const { body } = await sendMessage(chat.bob, chat.connectionId, `Sent before ${height}`);
+    await expect(getBubble(page, body)).toBeInViewport({ ratio: 0.9 });
+    await page.setViewportSize({ width: 390, height });
+    await expect(getBubble(page, body)).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
 test('an identity warning holds the message until it is sent anyway', async ({ openApp }) => {
   const { page } = await openChat(openApp);
   await typeAndSend(page, 'I am Alice');

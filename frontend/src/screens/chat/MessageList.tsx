@@ -4,6 +4,7 @@ import { useEffect, useReducer, useRef, type ReactElement } from 'react';
 import { isSameDay } from '../../utils/formatters';
 import { toggleItem } from '../../utils/toggleItem';
 import { MessageRow } from './MessageRow';
+import { useEndAnchor } from './useEndAnchor';
 import type { TranslationResults } from './useMessageTranslations';
 
 const SCROLL_BEHAVIOUR = {
@@ -34,6 +35,7 @@ export function MessageList({
   const [idsShowingOriginal, toggleOriginal] = useReducer(toggleItem<string>, []);
 
   const listRef = useRef<FlashListRef<Message>>(null);
+  const endAnchorProps = useEndAnchor(listRef);
   const lastMessage = messages.at(-1);
   const pendingId = lastMessage?.status === 'pending' ? lastMessage.id : undefined;
   useEffect(() => {
@@ -60,6 +62,7 @@ export function MessageList({
 
   return (
     <FlashList
+      {...endAnchorProps}
       ref={listRef}
       testID="message-list"
       tabIndex={0}
