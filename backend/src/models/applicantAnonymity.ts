@@ -2,6 +2,7 @@ import type { PersonReference } from '@carrel/common/api/blocks';
 import { ApiError } from '@carrel/common/api/endpoint';
 import type { PersonCard, Profile } from '@carrel/common/entities/profile';
 import { isVerifiedProfessor } from '@carrel/common/rules/openings';
+import { splitIntoGroups } from '../utils/splitIntoGroups';
 import { getApplications, getReceivedApplication } from './applications';
 import { readQuery } from './database';
 
@@ -31,8 +32,7 @@ export async function findUndecidedApplicantIds(
   const pendingQuery = getApplications()
     .where('professorId', '==', viewer.userId)
     .where('state', '==', 'pending');
-  for (let start = 0; start < studentIds.length; start += MAX_IN_FILTER_LENGTH) {
-    const batchIds = studentIds.slice(start, start + MAX_IN_FILTER_LENGTH);
+  for (const batchIds of splitIntoGroups(studentIds, MAX_IN_FILTER_LENGTH)) {
     const applications = await readQuery(pendingQuery.where('studentId', 'in', batchIds));
     for (const { studentId } of applications) applicantIds.add(studentId);
   }

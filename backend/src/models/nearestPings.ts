@@ -1,5 +1,6 @@
 import { getGridId, type NearbyCell } from '@carrel/common/rules/grid';
 import type { Query } from 'firebase-admin/firestore';
+import { splitIntoGroups } from '../utils/splitIntoGroups';
 import { readQuery } from './database';
 import type { LocationPing } from './pings';
 
@@ -16,12 +17,6 @@ interface PingSearch {
 
 interface GridSearch extends PingSearch {
   field: 'cellId' | 'areaId';
-}
-
-function splitIntoGroups(gridIds: string[], groupSize: number): string[][] {
-  return Array.from({ length: Math.ceil(gridIds.length / groupSize) }, (_, index) =>
-    gridIds.slice(index * groupSize, (index + 1) * groupSize),
-  );
 }
 
 async function countUpTo(query: Query<LocationPing>, maxCount: number): Promise<number> {
@@ -54,6 +49,10 @@ async function readInOrder(
   return pings;
 }
 
+function listCellIds(cells: NearbyCell[]): string[] {
+  return cells.map((cell) => getGridId(cell.centre));
+}
+
 function listAreaIds(cells: NearbyCell[]): string[] {
   return [...new Set(cells.map((cell) => cell.areaId))];
 }
@@ -78,12 +77,10 @@ async function readSparseAreas(search: PingSearch, areaIds: string[], limit: num
  */
 export async function findNearestPings(search: PingSearch, cells: NearbyCell[], limit: number) {
   const innerAreaIds = listAreaIds(cells.filter((cell) => cell.distanceKm <= EXACT_RADIUS_KM));
-  const innerCellIds = cells
-    .filter((cell) => innerAreaIds.includes(cell.areaId))
-    .map((cell) => getGridId(cell.centre));
+  const innerCells = cells.filter((cell) => innerAreaIds.includes(cell.areaId));
   const innerPings =
     (await readSparseAreas(search, innerAreaIds, limit)) ??
-    (await readInOrder({ ...search, field: 'cellId' }, innerCellIds, limit));
+    (await readInOrder({ ...search, field: 'cellId' }, listCellIds(innerCells), limit));
   if (innerPings.length >= limit) return innerPings;
 
   const outerAreaIds = listAreaIds(cells).filter((areaId) => !innerAreaIds.includes(areaId));
