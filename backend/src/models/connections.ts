@@ -1,5 +1,10 @@
 import { ApiError } from '@carrel/common/api/endpoint';
-import { getConnectionId, toPersona, type Connection } from '@carrel/common/entities/connection';
+import {
+  getConnectionId,
+  isConnectionOpen,
+  toPersona,
+  type Connection,
+} from '@carrel/common/entities/connection';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getCollection, readDocument, readQuery, runTransaction } from './database';
 import { findProfile, getProfiles } from './profiles';
@@ -66,8 +71,7 @@ export async function refreshPersonas(userId: string): Promise<void> {
   await runTransaction(async (transaction) => {
     const profile = await findProfile(userId, transaction);
     if (profile?.status !== 'active') return;
-    for (const { id, state } of connections) {
-      if (state !== 'pending' && state !== 'active') continue;
+    for (const { id } of connections.filter(isConnectionOpen)) {
       transaction.update(getConnections().doc(id), { [`personas.${userId}`]: toPersona(profile) });
     }
   });

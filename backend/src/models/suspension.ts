@@ -1,3 +1,4 @@
+import { isConnectionOpen } from '@carrel/common/entities/connection';
 import type { User } from '@carrel/common/entities/user';
 import type { BackendContext } from '../context';
 import { closeConnection } from './connectionClosure';
@@ -42,9 +43,9 @@ export async function closeSuspendedAccount(
   )) {
     await Promise.all(
       connections.map(({ id }) =>
-        closeConnection(context, id, ({ state, personas }) => ({
-          state: state === 'pending' || state === 'active' ? 'ended' : state,
-          personas: { ...personas, ...removedPersona },
+        closeConnection(context, id, (connection) => ({
+          state: isConnectionOpen(connection) ? 'ended' : connection.state,
+          personas: { ...connection.personas, ...removedPersona },
         })),
       ),
     );
