@@ -19,11 +19,11 @@ const PREFETCHED_CHAT_COUNT = 3;
 export function ConversationsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { conversations, receivedRequests, sentRequests, withdrawnRequests } = useConversations();
+  const { conversations, receivedRequests, hasRequests } = useConversations();
 
   return (
     <TabScreen title={t('tabs.Chats')} isScrollable={false}>
-      {receivedRequests.length + sentRequests.length + withdrawnRequests.length > 0 && (
+      {hasRequests && (
         <View style={styles.requests}>
           <RowGroup>
             <MenuRow

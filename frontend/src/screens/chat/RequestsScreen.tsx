@@ -9,12 +9,12 @@ import { WithdrawnRequestCard } from './WithdrawnRequestCard';
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const { conversations, receivedRequests, sentRequests, withdrawnRequests } = useConversations();
-  const isEmpty = receivedRequests.length + sentRequests.length + withdrawnRequests.length === 0;
+  const { conversations, receivedRequests, sentRequests, withdrawnRequests, hasRequests } =
+    useConversations();
   return (
     <StackScreen title={t('requests.title')}>
       {!conversations && <LoadingState />}
-      {conversations && isEmpty && (
+      {conversations && !hasRequests && (
         <EmptyState icon="checkmark-done-outline" title={t('common.allDone')} />
       )}
       {receivedRequests.map((request) => (

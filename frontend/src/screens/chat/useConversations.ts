@@ -33,6 +33,8 @@ export function useConversations() {
   }
 
   const requests = connections?.filter((connection) => isOpenRequest(connection, now)) ?? [];
+  const withdrawnRequests =
+    connections?.filter((connection) => isWithdrawnRequestTo(connection, userId, now)) ?? [];
   return {
     conversations: connections
       ?.filter((connection) => connection.acceptedAt !== null)
@@ -42,7 +44,7 @@ export function useConversations() {
       .map((connection) => ({ connection, unreadCount: getUnreadCount(connection) })),
     receivedRequests: requests.filter((request) => request.userB === userId),
     sentRequests: requests.filter((request) => request.userA === userId),
-    withdrawnRequests:
-      connections?.filter((connection) => isWithdrawnRequestTo(connection, userId, now)) ?? [],
+    withdrawnRequests,
+    hasRequests: requests.length + withdrawnRequests.length > 0,
   };
 }
