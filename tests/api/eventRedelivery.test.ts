@@ -7,7 +7,7 @@ import { blockUserEndpoint } from '@carrel/common/api/blocks';
 import { endCallEndpoint } from '@carrel/common/api/calls';
 import { leaveConnectionEndpoint } from '@carrel/common/api/connections';
 import { setRealNameEndpoint, setUniversityEndpoint } from '@carrel/common/api/profiles';
-import { HOUR_MS } from '@carrel/common/duration';
+import { DAY_MS, HOUR_MS } from '@carrel/common/duration';
 import { describe, expect, test, vi } from 'vitest';
 import { backend } from '../support/backend';
 import { createActiveCall, getCall } from '../support/calls';
@@ -54,6 +54,17 @@ async function loseQueuedJobsAndRunSchedule() {
 test('a delivered event is not kept', async () => {
   const { alice, connectionId } = await createChat();
   await alice.call(leaveConnectionEndpoint, { connectionId });
+  expect(JSON.stringify(await readQuery(getPendingEvents()))).not.toContain(connectionId);
+});
+
+test('an event that keeps failing is deleted after seven days', async () => {
+  const { alice, connectionId } = await createChat();
+  await runWithFailingReceivers('connectionClosed', async () => {
+    await alice.call(leaveConnectionEndpoint, { connectionId });
+    expect(JSON.stringify(await readQuery(getPendingEvents()))).toContain(connectionId);
+    backend.advanceTime(7 * DAY_MS);
+    await loseQueuedJobsAndRunSchedule();
+  });
   expect(JSON.stringify(await readQuery(getPendingEvents()))).not.toContain(connectionId);
 });
 
